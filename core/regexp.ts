@@ -1,0 +1,6 @@
+const PATTERN_SYNTAX = /[\\^$.*+?()[\]{}|/]/g;
+
+/** Returns the source of a regular expression that matches `text` literally. */
+export function escapeRegExp(text: string): string {
+  return text.replace(PATTERN_SYNTAX, '\\$&');
+}

@@ -1,0 +1,20 @@
+import { splitText } from '../../core/text-splitting.ts';
+import { joinWords } from '../../core/word-joining.ts';
+
+it.each([
+  ['en', ' Hello,\n  world. ', ['Hello,', 'world.']],
+  ['en', ' \n', []],
+  ['ja', '「𠮷野」さん、Final Cutで', ['「𠮷', '野」', 'さ', 'ん、', 'Final', 'Cut', 'で']],
+  ['th', 'เราที่', ['เรา', 'ที่']],
+])('splits %s text %j', (language, text, expectedTexts) => {
+  expect(splitText(text, language)).toEqual(expectedTexts);
+});
+
+it.each([
+  ['ja', '昨日はFinal Cut Proで、𠮷野さんの「映画」を3本編集しました。'],
+  ['zh-Hans', '他说：“我们在2026年用iPhone拍摄。”'],
+])('is the inverse of joinWords in %s', (language, text) => {
+  const words = splitText(text, language).map((wordText) => ({ text: wordText }));
+
+  expect(joinWords(words, language)).toBe(text);
+});
