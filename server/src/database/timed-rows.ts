@@ -1,0 +1,31 @@
+import type { FrameRange } from '../../../core/model.ts';
+import type { Queryable } from './database.ts';
+
+export interface TimedRowFilter {
+  projectId: string;
+  languages: readonly string[];
+  /** Selects only the rows that overlap one of these ranges. */
+  ranges?: readonly FrameRange[];
+}
+
+/** A cue can end before it starts, which PostgreSQL's ranges cannot. It counts as one frame. */
+const ROW_RANGE = 'int8range(start_frame, greatest(end_frame, start_frame::bigint + 1))';
+
+function formatRange({ startFrame, endFrame }: FrameRange): string {
+  return `[${startFrame},${Math.max(endFrame, startFrame + 1)})`;
+}
+
+/** Filters and sorts by time the segments or cues of project $1 that `selectSql` selects. */
+export function listTimedRows<Row>(
+  database: Queryable,
+  selectSql: string,
+  { projectId, languages, ranges }: TimedRowFilter,
+): Promise<Row[]> {
+  // The comparisons with the outer bounds discard most rows before a range is built for them.
+  return database.query(
+    `${selectSql} AND language = ANY($2) AND ($3::int8multirange IS NULL OR (
+       end_frame > lower($3) AND start_frame < upper($3) AND ${ROW_RANGE} && $3))
+     ORDER BY start_frame, end_frame, id`,
+    [projectId, languages, ranges && `{${ranges.map(formatRange).join(',')}}`],
+  );
+}
