@@ -1,0 +1,80 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { InvalidInputError } from '../../../core/errors.ts';
+import { countFrames } from '../../../core/frames.ts';
+import type { CueContent, FrameRate } from '../../../core/model.ts';
+import { SCRIPT_MS_PER_FRAME, writeBurnInScript } from '../formats/writers/burn-in-script.ts';
+import { probeMedia, type VideoStreamInfo } from './probe.ts';
+import { buildInputArguments, streamProgramOutput } from './process.ts';
+import { buildStereoMixArguments } from './stereo-mix.ts';
+import { buildDownscaleFilter, buildFrameGridFilter } from './video-filters.ts';
+
+export interface BurnInRequest {
+  mediaPath: string;
+  outputPath: string;
+  cues: readonly CueContent[];
+  language: string;
+  /** The rate at which the cues' frames are counted, and the constant rate of the output. */
+  frameRate: FrameRate;
+  signal?: AbortSignal;
+  /** Receives the completed fraction, from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
+/** Relative to FFmpeg's working directory, so that no path needs filter-graph escaping. */
+const SCRIPT_FILE_NAME = 'subtitles.ass';
+/** The largest picture that common H.264 decoders accept. */
+const MAX_SIDE_PIXELS = 4096;
+const PROGRESS_FRAME_PATTERN = /^frame=(\d+)\n/m;
+
+function buildVideoFilter(video: VideoStreamInfo, frameRate: FrameRate): string {
+  return [
+    'yadif=deint=interlaced',
+    buildFrameGridFilter({ ...video, frameRate }),
+    buildDownscaleFilter(MAX_SIDE_PIXELS),
+    'format=yuv420p',
+    // Moves each frame to the middle of its script time, draws, and restores its real time.
+    `settb=1/1000,setpts=(N+0.5)*${SCRIPT_MS_PER_FRAME}`,
+    `ass=${SCRIPT_FILE_NAME}`,
+    `settb=${frameRate.denominator}/${frameRate.numerator},setpts=N`,
+  ].join(',');
+}
+
+/** Writes an H.264 MP4 that shows each cue from its `startFrame` up to, not on, its `endFrame`. */
+export async function burnInSubtitles(request: BurnInRequest): Promise<void> {
+  const { mediaPath, outputPath, cues, language, frameRate, signal, onProgress } = request;
+  const media = await probeMedia(mediaPath, signal);
+  if (!media.video)
+    throw new InvalidInputError('This recording has no picture to put subtitles on.');
+
+  const ffmpegArguments = [
+    ...['-nostdin', '-copyts', ...buildInputArguments(mediaPath)],
+    ...['-map', `0:${media.video.index}`, '-vf', buildVideoFilter(media.video, frameRate)],
+    ...['-r', `${frameRate.numerator}/${frameRate.denominator}`],
+    ...['-c:v', 'libx264', '-preset', 'veryfast', '-crf', '20'],
+    ...[...buildStereoMixArguments(media), '-b:a', '192k'],
+    // A camera's metadata can include its location, and this file is made to be shared.
+    ...['-map_metadata', '-1', '-movflags', '+faststart'],
+    ...['-progress', 'pipe:1', '-f', 'mp4', '-y', `file:${resolve(outputPath)}`],
+  ];
+  const frameCount = countFrames(media.durationSec, frameRate);
+
+  const scriptDirectory = await mkdtemp(join(tmpdir(), 'cuefinch-burn-in-'));
+  try {
+    await writeFile(
+      join(scriptDirectory, SCRIPT_FILE_NAME),
+      writeBurnInScript(cues, language, media.video),
+    );
+    const reports = streamProgramOutput('ffmpeg', ffmpegArguments, {
+      signal,
+      cwd: scriptDirectory,
+    });
+    for await (const report of reports) {
+      const match = PROGRESS_FRAME_PATTERN.exec(report.toString());
+      if (match) onProgress?.(Math.min(1, Number(match[1]) / frameCount));
+    }
+  } finally {
+    await rm(scriptDirectory, { recursive: true });
+  }
+}
