@@ -1,0 +1,68 @@
+import type { Tensor } from 'onnxruntime-node';
+import type { ConformerModel } from '../model-loading.ts';
+import { findMaximumIndex, splitRows } from '../vectors.ts';
+import { splitIntoGroups, type RecognizedWord } from '../words.ts';
+import type { CtcVocabulary } from './ctc-vocabulary.ts';
+
+const WORD_PATTERN = /^[a-z]+(?:'[a-z]+)*$/i;
+/** Other strings of one or two letters are fragments of a word that was cut off or misheard. */
+const SHORT_WORDS = new Set(
+  'a I am an as at be by do go he hi if in is it me my no of oh on or so to up us we'.split(' '),
+);
+const FILLER_PATTERN = /^(?:u[hm]+|[ae]h|erm?|h?m+|huh)$/;
+
+/** The first and last steps at which a word's tokens are emitted. */
+export interface StepRange {
+  firstStep: number;
+  lastStep: number;
+}
+
+export interface CtcWord extends RecognizedWord, StepRange {}
+
+export interface CtcHypothesis {
+  words: CtcWord[];
+  /** The log-probability of each token, in one row per 40 ms. */
+  emissions: Float32Array[];
+  vocabulary: CtcVocabulary;
+}
+
+function isWord(text: string): boolean {
+  const isFragment = text.length <= 2 && !SHORT_WORDS.has(text);
+  return WORD_PATTERN.test(text) && !FILLER_PATTERN.test(text) && !isFragment;
+}
+
+/** Greedy CTC decoding. There are no fillers, no punctuation and no capitals except in "I". */
+export function decodeEmissions(
+  emissions: readonly Float32Array[],
+  vocabulary: CtcVocabulary,
+): CtcWord[] {
+  const steps = emissions.map((row, step) => {
+    const token = findMaximumIndex(row);
+    return { step, token, probability: Math.exp(row[token]) };
+  });
+  const tokenRuns = splitIntoGroups(
+    steps,
+    (step, previous) => step.token !== previous.token,
+  ).filter(([{ token }]) => token !== vocabulary.blankToken);
+  return splitIntoGroups(tokenRuns, ([{ token }]) => vocabulary.startsWord(token))
+    .map((runs) => {
+      const wordSteps = runs.flat();
+      const runProbabilities = runs.map((run) => Math.max(...run.map((step) => step.probability)));
+      return {
+        text: vocabulary.decodeTokens(runs.map(([{ token }]) => token)).replace(/^i\b/, 'I'),
+        confidence: Math.min(...runProbabilities),
+        firstStep: wordSteps[0].step,
+        lastStep: wordSteps[wordSteps.length - 1].step,
+      };
+    })
+    .filter(({ text }) => isWord(text));
+}
+
+export async function runConformer(
+  { session, vocabulary }: ConformerModel,
+  features: Tensor,
+): Promise<CtcHypothesis> {
+  const { logProbabilities } = await session.run({ features });
+  const emissions = splitRows(logProbabilities.data as Float32Array, vocabulary.blankToken + 1);
+  return { words: decodeEmissions(emissions, vocabulary), emissions, vocabulary };
+}
