@@ -1,0 +1,64 @@
+import { convertFrameToSeconds, convertSecondsToFrame } from '../../../../core/frames.ts';
+import type { FrameRange, Timebase } from '../../../../core/model.ts';
+import type { SourceClipRef } from '../../../../core/source-clip.ts';
+import { supportsDropFrame } from '../../../../core/timecode.ts';
+import type { ExportDocument } from '../export-document.ts';
+import { toSingleLine } from '../text.ts';
+
+/** The media file as an editor knows it. */
+export interface SourceMedia extends Omit<SourceClipRef, 'ranges'> {
+  /** Excludes a partial last frame: an editor rejects a cut that ends after its media. */
+  frameCount: number;
+}
+
+/** The size of a timeline for media without a picture. */
+export const DEFAULT_PICTURE_SIZE = { width: 1920, height: 1080 };
+
+/** Some containers round the duration down to a millisecond. */
+const DURATION_ROUNDING_SEC = 0.001;
+
+/** The uploaded file can be a transcode at another rate than the package's original. */
+function convertTimebase(timebase: Timebase, { frameRate }: Timebase): Timebase {
+  const startSec = convertFrameToSeconds(timebase.startTimecodeFrame, timebase.frameRate);
+  return {
+    frameRate,
+    isDropFrame: timebase.isDropFrame && supportsDropFrame(frameRate),
+    startTimecodeFrame: convertSecondsToFrame(startSec, frameRate),
+  };
+}
+
+export function getSourceMedia({ sourceClipRef, media, timebase }: ExportDocument): SourceMedia {
+  const frameCount = convertSecondsToFrame(
+    media.durationSec + DURATION_ROUNDING_SEC,
+    timebase.frameRate,
+  );
+  if (sourceClipRef) {
+    return {
+      ...sourceClipRef,
+      timebase: convertTimebase(sourceClipRef.timebase, timebase),
+      frameCount,
+    };
+  }
+
+  const fileName = toSingleLine(media.fileName);
+  return {
+    clipName: fileName,
+    fileName,
+    // The directory is unknown, so the editor asks the user to locate the file.
+    mediaUrl: `file:///${encodeURIComponent(fileName)}`,
+    assetUid: null,
+    assetStart: null,
+    reelName: null,
+    timebase: { ...timebase, startTimecodeFrame: media.startTimecodeFrame },
+    frameCount,
+  };
+}
+
+export function trimToMedia<Range extends FrameRange>(
+  ranges: Range[],
+  { frameCount }: SourceMedia,
+): Range[] {
+  return ranges
+    .map((range) => ({ ...range, endFrame: Math.min(range.endFrame, frameCount) }))
+    .filter(({ startFrame, endFrame }) => startFrame < endFrame);
+}

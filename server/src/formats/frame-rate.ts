@@ -1,0 +1,21 @@
+import { InvalidInputError } from '../../../core/errors.ts';
+import { findNearestStandardFrameRate, getFramesPerSecond } from '../../../core/frames.ts';
+import type { FrameRate } from '../../../core/model.ts';
+
+const STANDARD_RATE_TOLERANCE_FPS = 0.01;
+const MAX_PARSED_FRAMES_PER_SECOND = 1000;
+
+/** Returns the standard rate that `framesPerSecond` approximates, or else its own fraction. */
+export function toFrameRate(framesPerSecond: number): FrameRate {
+  if (!(framesPerSecond >= 1 && framesPerSecond <= MAX_PARSED_FRAMES_PER_SECOND)) {
+    throw new InvalidInputError(
+      `The frame rate must be from 1 to ${MAX_PARSED_FRAMES_PER_SECOND}, but is ${framesPerSecond}.`,
+    );
+  }
+  const standardRate = findNearestStandardFrameRate(framesPerSecond);
+  if (Math.abs(getFramesPerSecond(standardRate) - framesPerSecond) < STANDARD_RATE_TOLERANCE_FPS) {
+    return standardRate;
+  }
+  const denominator = Number.isInteger(framesPerSecond) ? 1 : 1000;
+  return { numerator: Math.round(framesPerSecond * denominator), denominator };
+}
