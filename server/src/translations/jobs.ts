@@ -1,0 +1,4 @@
+import type { Job } from '../queue/job.ts';
+import { translationJob } from './job.ts';
+
+export const translationJobs: Job[] = [translationJob];
