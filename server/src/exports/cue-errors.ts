@@ -1,0 +1,19 @@
+import { validateCues } from '../../../core/cues/validation.ts';
+import { EXPORT_FORMAT_TRAITS } from '../../../core/export-formats.ts';
+import type { Queryable } from '../database/database.ts';
+import type { ProjectRecord } from '../projects/project-record.ts';
+import { loadCueContext } from '../subtitles/cue-context.ts';
+import { listCues } from '../subtitles/queries.ts';
+import type { ExportSettings } from './queries.ts';
+
+/** Returns the number of cues whose errors block an export with `settings`. */
+export async function countBlockingCues(
+  database: Queryable,
+  project: ProjectRecord,
+  { format, language, overridesCueErrors }: ExportSettings,
+): Promise<number> {
+  if (overridesCueErrors || !EXPORT_FORMAT_TRAITS[format].containsCues) return 0;
+  const cues = await listCues(database, project.id, language);
+  const context = await loadCueContext(database, project, language);
+  return validateCues(cues, context).filter(({ errors }) => errors.length > 0).length;
+}
