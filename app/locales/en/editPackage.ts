@@ -1,0 +1,30 @@
+export const editPackage = {
+  clipCount_one: '{{count}} clip with sound',
+  clipCount_other: '{{count}} clips with sound',
+  includedClips_one: '{{includedCount}} of {{count}} clip',
+  includedClips_other: '{{includedCount}} of {{count}} clips',
+  selectAll: 'Select all',
+  selectNone: 'Select none',
+  usedLength: '{{length}} used from {{fileName}}',
+  moreRanges_one: 'and {{count}} more range',
+  moreRanges_other: 'and {{count}} more ranges',
+  wholeFiles: 'Transcribe whole files',
+  wholeFilesHint: 'When this is off, only the parts used in the edit are transcribed.',
+
+  mediaTitle: 'Add media',
+  clipMediaIntroduction:
+    'Your editor’s XML names the media but doesn’t contain it. Choose all the files at once, and Cuefinch matches them to the clips.',
+  missingFileIntroduction:
+    'This project’s file isn’t on this phone. Choose it again here, or continue on the device that has it.',
+  linkedCount: '{{linkedCount}} of {{totalCount}} matched',
+  choose: 'Choose',
+  chooseFileFor: 'Choose the file for {{title}}',
+  change: 'Change',
+  changeFileOf: 'Change the file of {{title}}',
+  noMatch: 'Its name and length aren’t a clear match. To use it anyway, tap Choose on its row.',
+  tooShort: 'This recording is {{length}} long, but the edit uses it up to {{minLength}}.',
+  notSameFile: 'This isn’t the file that was imported. Choose {{name}}, unchanged.',
+  nextWithSome_one: 'Continue with {{count}} clip',
+  nextWithSome_other: 'Continue with {{count}} clips',
+  continueUpload: 'Continue upload',
+};

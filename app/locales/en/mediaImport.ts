@@ -1,0 +1,47 @@
+export const mediaImport = {
+  title: 'Import',
+  next: 'Next',
+  emptyTitle: 'Add something to transcribe',
+  emptyMessage:
+    'Choose audio or video, or an XML export from Final Cut Pro, Premiere Pro or Resolve. You can also share files to Cuefinch from other apps.',
+  files: 'Files',
+  chooseFromFiles: 'Choose from Files',
+  photos: 'Photos',
+  chooseFromPhotos: 'Choose from Photos',
+  readingFiles: 'Reading your files',
+  accessDenied:
+    'Cuefinch can’t open your videos, because its access to Photos is turned off. You can allow it in Settings.',
+  openSettings: 'Settings',
+  pickFailed:
+    'Those files couldn’t be opened. Check that they are downloaded and that your phone has free storage.',
+  removeFile: 'Remove {{name}}',
+  tooLarge: 'This file is larger than {{limit}}.',
+  tooLong: 'This recording is {{length}} long. The limit is 6 hours.',
+  unreadable:
+    'Your phone can’t read this file’s length. It may be damaged, or need converting to MP4, MOV, M4A, MP3 or WAV.',
+  storeFailed: '{{name}} couldn’t be saved. Check that your phone has free storage.',
+
+  spokenLanguage: 'Spoken language',
+  languageRequired: 'Choose the spoken language.',
+  transcriptionUnavailable: 'Transcription is unavailable on this server at the moment.',
+  options: 'Options',
+  audioFrameRate: 'Frame rate for audio timecodes',
+  speakerCount: 'Number of speakers',
+  detectSpeakers: 'Detect',
+  terms: 'Names and terms',
+  termsHint: 'Optional. Spell them as they should appear, with commas between them.',
+  tooManyTerms: 'Enter up to {{maxCount}} names and terms.',
+  termTooLong: 'Each can have up to {{maxLength}} characters. Put commas between them.',
+  discardTitle: 'Discard this import?',
+  discardMessage: 'Your chosen files and options won’t be kept.',
+
+  checkoutTitle: 'Checkout',
+  reviewTitle: 'Review',
+  length_one: 'Length',
+  length_other: 'Length of {{count}} recordings',
+  usedPartsOnly: 'Used parts only',
+  changeLanguage: 'Change language',
+  refundPromise: 'If transcription fails, every minute goes back to your credit.',
+  startTranscription: 'Start transcription',
+  showMore: 'Show more ({{count}})',
+};

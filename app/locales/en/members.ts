@@ -1,0 +1,60 @@
+export const members = {
+  title: 'Share',
+  inviteHeading: 'Invite to “{{title}}”',
+  email: 'Email',
+  emailPlaceholder: 'name@studio.com',
+  roles: { viewer: 'Viewer', editor: 'Editor', owner: 'Owner' },
+  roleSummaries: { viewer: 'Reads and adds bookmarks', editor: 'Edits, adds notes and exports' },
+  invite: 'Send invitation',
+  invited: 'Invited {{email}}',
+  discardTitle: 'Discard this invitation?',
+  discardMessage: 'You haven’t sent it to {{email}} yet.',
+  invitationTip:
+    'The people you invite pay nothing. If they are new to Cuefinch, the email shows them how to join.',
+  ownerOnly: 'Only {{ownerName}} can invite people and change roles.',
+  offline: 'You can see and change who has access when you’re back online.',
+  activeHeading: 'People with access',
+  pendingHeading: 'Invited',
+  you: '{{name}} (you)',
+  invitationStatuses: {
+    sending: 'Sending the email…',
+    sent: 'Pending',
+    failed: 'The email couldn’t be sent',
+    expired: 'The invitation has expired',
+  },
+  memberActions: 'Manage {{name}}',
+  changeRole: { viewer: 'Make viewer', editor: 'Make editor' },
+  resend: 'Send again',
+  resent: 'Sending the invitation again',
+  revoke: 'Revoke access',
+  revokeTitle: 'Revoke access for {{name}}?',
+  revokeMessage:
+    'They won’t be able to open this project any more. Their edits, notes and bookmarks stay.',
+  withdraw: 'Withdraw invitation',
+  withdrawTitle: 'Withdraw this invitation?',
+  withdrawMessage: 'The link and code sent to {{name}} will stop working.',
+  leave: 'Leave project',
+  leaveTitle: 'Leave “{{title}}”?',
+  leaveMessage:
+    'It will be removed from this phone. To open it again, you’ll need a new invitation from {{ownerName}}.',
+  leaveConfirm: 'Leave',
+  left: 'You left “{{title}}”',
+  joinTitle: 'Join a project',
+  joinTip: 'Has someone shared a project with you? The code is in the invitation email.',
+  code: 'Invitation code',
+  codePlaceholder: 'XXXX-XXXX-XXXX',
+  join: 'Join project',
+  signInTitle: 'A project has been shared with you',
+  signInMessage: 'Sign in or create a free account to open it.',
+};
+
+export const membersErrors = {
+  already_invited: 'That person is already on this project’s list.',
+  invitation_accepted: 'They have already joined.',
+  invitation_not_found:
+    'That code doesn’t match an invitation. Check it against the email, or ask for a new one.',
+  invitation_used:
+    'That invitation was used with another account. Sign in with that account, or ask for a new invitation.',
+  invitation_expired: 'That invitation has expired. Ask the project’s owner to send it again.',
+  membership_not_found: 'That person is no longer on this project.',
+};
