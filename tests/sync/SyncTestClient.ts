@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import axios, { AxiosError, type AxiosAdapter } from 'axios';
+import { createApiClient } from '../../app/services/api/apiClient.ts';
+import { KeyValueStorage } from '../../app/services/storage/KeyValueStorage.ts';
+import type { SyncEvent } from '../../app/services/sync/syncDependencies.ts';
+import { SyncManager } from '../../app/services/sync/SyncManager.ts';
+import type { Segment } from '../../core/model.ts';
+import { MemoryStorage } from '../support/MemoryStorage.ts';
+import { type TestUser } from '../support/TestServer.ts';
+
+export type NetworkFault = 'none' | 'dropRequest' | 'dropResponse' | 'duplicateRequest';
+
+export function replaceWord(segment: Segment, wordIndex: number, text: string) {
+  const words = segment.words.map((word, index) =>
+    index === wordIndex ? { ...word, text } : word,
+  );
+  return { savedRows: [{ ...segment, words }], deletedIds: [] };
+}
+
+/** One phone: the app's sync code on in-memory storage, behind a network that can fail. */
+export class SyncTestClient {
+  readonly storage = new MemoryStorage();
+  readonly events: SyncEvent[] = [];
+  manager!: SyncManager;
+  isOnline = true;
+  clockErrorMs = 0;
+  /** Each request consumes one entry. */
+  faults: NetworkFault[] = [];
+
+  private constructor(
+    readonly user: TestUser,
+    readonly projectId: string,
+  ) {}
+
+  static async openProject(user: TestUser, projectId: string) {
+    const client = new SyncTestClient(user, projectId);
+    await client.restartApp();
+    return client;
+  }
+
+  get project() {
+    return this.manager.getProject(this.projectId);
+  }
+
+  get rows() {
+    return this.project.sync.store.getState().content!.rows;
+  }
+
+  get firstWord() {
+    return this.rows.segments[0].words[0].text;
+  }
+
+  /** Discards everything in memory, and opens the project again. */
+  async restartApp() {
+    this.manager = new SyncManager({
+      api: createApiClient({ ...this.user.session, adapter: this.sendRequest }),
+      storage: new KeyValueStorage(this.storage, ''),
+      createId: randomUUID,
+      getDeviceTimeMs: () => Date.now() + this.clockErrorMs,
+    });
+    this.manager.addListener((event) => this.events.push(event));
+    await this.manager.load();
+    await this.synchronize();
+  }
+
+  /** Ignores failed requests, as the app's scheduler does. */
+  async synchronize() {
+    await this.project.sync.synchronize().catch((error: Error) => {
+      if (error.name !== 'ApiError') throw error;
+    });
+  }
+
+  correctFirstWord(text: string) {
+    return this.project.editor.saveChanges('segments', ({ rows }) =>
+      replaceWord(rows.segments[0], 0, text),
+    );
+  }
+
+  private readonly sendRequest: AxiosAdapter = async (config) => {
+    const sendOverNetwork = axios.getAdapter('http');
+    const fault = this.isOnline ? this.faults.shift() : 'dropRequest';
+    if (fault === 'dropResponse' || fault === 'duplicateRequest') {
+      await Promise.allSettled([sendOverNetwork(config)]);
+    }
+    if (fault === 'dropRequest' || fault === 'dropResponse') throw new AxiosError('Network Error');
+    return sendOverNetwork(config);
+  };
+}
