@@ -1,0 +1,143 @@
+import ArrowDownToDot from 'lucide-react-native/icons/arrow-down-to-dot';
+import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
+import Merge from 'lucide-react-native/icons/merge';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Scissors from 'lucide-react-native/icons/scissors';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import {
+  memo,
+  useCallback,
+  useLayoutEffect,
+  useRef,
+  type ComponentProps,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Cue } from '../../../core/model.ts';
+import { BottomBar, BottomBarItem } from '../../components/BottomBar.tsx';
+import { useIsProjectComplete } from '../../hooks/useOpenProject.ts';
+import { usePlaybackState } from '../../hooks/usePlayback.ts';
+import { useEditorScope } from './editing/editorScope.ts';
+import { useTrack } from './editing/TrackProvider.tsx';
+import { useEditorLayout } from './useEditorLayout.ts';
+
+const MemoizedBarItem = memo(BottomBarItem);
+
+/** Every edit gives the items a new `onPress`. This keeps that from redrawing their icons. */
+function ToolbarItem({ onPress, ...props }: ComponentProps<typeof BottomBarItem>): ReactNode {
+  const onPressRef = useRef(onPress);
+  useLayoutEffect(() => {
+    onPressRef.current = onPress;
+  });
+  const handlePress = useCallback(() => onPressRef.current(), []);
+  return <MemoizedBarItem {...props} onPress={handlePress} />;
+}
+
+function LoopItem(): ReactNode {
+  const { t } = useTranslation();
+  const { playback } = useEditorScope();
+  const { selectedCue: cue } = useTrack();
+  const isLooping = usePlaybackState(playback, (state) => state.playlist !== null);
+  const isReady = usePlaybackState(playback, (state) => state.mediaStatus === 'ready');
+
+  const toggleLoop = (): void => {
+    if (isLooping) {
+      playback.pause();
+      // Seeking ends the loop.
+      playback.seekToFrame(playback.getFrame());
+    } else if (cue) {
+      playback.playRanges([cue], { isLooping: true });
+    }
+  };
+
+  return (
+    <ToolbarItem
+      icon={isLooping ? CircleStop : Repeat}
+      label={t(isLooping ? 'subtitles.toolbar.stopLoop' : 'subtitles.toolbar.loop')}
+      isDisabled={!cue || !isReady || cue.startFrame >= playback.frameCount}
+      onPress={toggleLoop}
+    />
+  );
+}
+
+interface EditorToolbarProps {
+  onFixProblems: () => void;
+}
+
+function ProblemItems({ onFixProblems }: EditorToolbarProps): ReactNode {
+  const { t } = useTranslation();
+  const { session, canEdit } = useEditorScope();
+  const { cues, severities, selectedIndex } = useTrack();
+  const isComplete = useIsProjectComplete();
+  const problemCount = severities.filter(Boolean).length;
+  const hasErrors = severities.includes('error');
+  // Errors block export, so they come before warnings and outdated cues.
+  const needsAttention = (cue: Cue, index: number): boolean =>
+    hasErrors ? severities[index] === 'error' : severities[index] !== null || cue.isOutdated;
+  const nextCue =
+    cues.find((cue, index) => index > selectedIndex && needsAttention(cue, index)) ??
+    cues.find(needsAttention);
+  return (
+    <>
+      <ToolbarItem
+        icon={ArrowDownToDot}
+        label={t(hasErrors ? 'subtitles.toolbar.nextError' : 'subtitles.toolbar.nextIssue')}
+        isDisabled={!nextCue}
+        onPress={() => nextCue && session.showCue(nextCue)}
+      />
+      {canEdit && (
+        <ToolbarItem
+          icon={problemCount > 0 ? WandSparkles : CircleCheck}
+          label={
+            problemCount > 0
+              ? t('subtitles.toolbar.fix', { count: problemCount })
+              : t('subtitles.toolbar.noIssues')
+          }
+          isDisabled={problemCount === 0 || !isComplete}
+          onPress={onFixProblems}
+        />
+      )}
+    </>
+  );
+}
+
+/** The actions on the selected cue. The bar stays above the keyboard. */
+export function EditorToolbar(props: EditorToolbarProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { cueCommands, canEdit } = useEditorScope();
+  const { keyboardHeight } = useEditorLayout();
+  const { cues, selectedIndex } = useTrack();
+  return (
+    <View style={{ paddingBottom: Math.max(0, keyboardHeight - insets.bottom) }}>
+      <BottomBar>
+        {canEdit && (
+          <>
+            <ToolbarItem
+              icon={Scissors}
+              label={t('subtitles.toolbar.split')}
+              isDisabled={selectedIndex < 0}
+              onPress={() => void cueCommands.splitAtCursor()}
+            />
+            <ToolbarItem
+              icon={Merge}
+              label={t('subtitles.toolbar.merge')}
+              isDisabled={selectedIndex < 0 || selectedIndex === cues.length - 1}
+              onPress={() => void cueCommands.mergeWithNext()}
+            />
+          </>
+        )}
+        <LoopItem />
+        {keyboardHeight > 0 ? (
+          <ToolbarItem icon={Check} label={t('common.done')} onPress={Keyboard.dismiss} />
+        ) : (
+          <ProblemItems {...props} />
+        )}
+      </BottomBar>
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import { useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+const MIN_FULL_LAYOUT_HEIGHT = 560;
+const MIN_FULL_LAYOUT_HEIGHT_WITH_KEYBOARD = 700;
+const PICTURE_ASPECT_RATIO = 16 / 9;
+const MIN_PICTURE_HEIGHT = 100;
+/** The height that the rest of the screen needs to show the selected cue in full. */
+const RESERVED_HEIGHT = { full: 500, compact: 300 };
+
+interface EditorLayout {
+  keyboardHeight: number;
+  /** True when there is room only for the picture, the cues and the toolbar. */
+  isCompact: boolean;
+  pictureHeight: number;
+}
+
+/** Divides the height that the keyboard leaves, so that the edited cue and its preview both fit. */
+export function useEditorLayout(): EditorLayout {
+  const { width, height } = useWindowDimensions();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const availableHeight = height - keyboardHeight;
+  const isCompact =
+    availableHeight <
+    (keyboardHeight > 0 ? MIN_FULL_LAYOUT_HEIGHT_WITH_KEYBOARD : MIN_FULL_LAYOUT_HEIGHT);
+  const spareHeight = availableHeight - RESERVED_HEIGHT[isCompact ? 'compact' : 'full'];
+  const maxPictureHeight = Math.max(MIN_PICTURE_HEIGHT, spareHeight);
+  return {
+    keyboardHeight,
+    isCompact,
+    pictureHeight: Math.round(Math.min(width / PICTURE_ASPECT_RATIO, maxPictureHeight)),
+  };
+}
