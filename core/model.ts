@@ -21,6 +21,8 @@ export interface Timebase {
 export interface Word extends FrameRange {
   /** Includes adjacent punctuation and no whitespace. */
   text: string;
+  /** In a script without word spaces, true after a space, such as that between Thai sentences. */
+  hasSpaceBefore?: boolean;
   /** From 0 to 1. */
   confidence: number;
 }

@@ -1,5 +1,5 @@
 import { usesWordSpaces } from './languages.ts';
-import { getWordSeparator } from './word-joining.ts';
+import { getWordSeparator, type WordText } from './word-joining.ts';
 
 /** Combining marks, closing punctuation, small kana, and Thai and Lao following vowels. */
 const ATTACHES_TO_PREVIOUS =
@@ -13,7 +13,7 @@ function splitUnspacedText(text: string, language: string): string[] {
   let previousCharacter = '';
   for (const character of text) {
     const isBoundary =
-      getWordSeparator(previousCharacter, character, language) === '' &&
+      getWordSeparator(previousCharacter, { text: character }, language) === '' &&
       !ATTACHES_TO_PREVIOUS.test(character) &&
       !ATTACHES_TO_NEXT.test(previousCharacter);
     if (isBoundary || wordTexts.length === 0) wordTexts.push(character);
@@ -24,13 +24,25 @@ function splitUnspacedText(text: string, language: string): string[] {
 }
 
 /**
- * Splits typed text into word texts; the inverse of `joinWords`. An unspaced script is split into
- * characters with their marks and punctuation, because Hermes has no word segmenter.
+ * Splits typed text into word texts. An unspaced script is split into characters with their marks
+ * and punctuation, because Hermes has no word segmenter.
  */
 export function splitText(text: string, language: string): string[] {
   const spacedTexts = text.match(/\S+/g) ?? [];
   if (usesWordSpaces(language)) return spacedTexts;
   return spacedTexts.flatMap((spacedText) => splitUnspacedText(spacedText, language));
+}
+
+/** The inverse of `joinWords`: like `splitText`, but it marks the spaces in an unspaced script. */
+export function splitWords(text: string, language: string): WordText[] {
+  const spacedTexts = text.match(/\S+/g) ?? [];
+  return spacedTexts.flatMap((spacedText, index) => {
+    const words = splitText(spacedText, language).map((wordText): WordText => ({ text: wordText }));
+    if (index > 0 && getWordSeparator(spacedTexts[index - 1], words[0], language) === '') {
+      words[0].hasSpaceBefore = true;
+    }
+    return words;
+  });
 }
 
 /** Returns a comparison key: `text` in lowercase without leading and trailing punctuation. */

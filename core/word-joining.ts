@@ -1,4 +1,7 @@
 import { usesWordSpaces } from './languages.ts';
+import type { Word } from './model.ts';
+
+export type WordText = Pick<Word, 'text' | 'hasSpaceBefore'>;
 
 // Thai, Lao, Tibetan, Myanmar, Khmer, CJK punctuation, kana, ideographs and full-width forms.
 const UNSPACED_CHARACTER =
@@ -11,18 +14,18 @@ export function startsWithUnspacedCharacter(text: string): boolean {
 }
 
 /**
- * Returns the text between two adjacent words. In a language without word spaces, only two
- * neighbouring words of a spaced script, such as "Final Cut" in Japanese, keep their space.
+ * Returns the text between `previousText` and the following `word`. A language without word spaces
+ * has one only where `word` is marked, and between words of a spaced script, as in "Final Cut".
  */
-export function getWordSeparator(previousText: string, nextText: string, language: string): string {
-  if (usesWordSpaces(language)) return ' ';
-  return ENDS_UNSPACED.test(previousText) || startsWithUnspacedCharacter(nextText) ? '' : ' ';
+export function getWordSeparator(previousText: string, word: WordText, language: string): string {
+  if (word.hasSpaceBefore || usesWordSpaces(language)) return ' ';
+  return ENDS_UNSPACED.test(previousText) || startsWithUnspacedCharacter(word.text) ? '' : ' ';
 }
 
-export function joinWords(words: readonly { text: string }[], language: string): string {
+export function joinWords(words: readonly WordText[], language: string): string {
   return words
-    .map(({ text }, index) =>
-      index === 0 ? text : getWordSeparator(words[index - 1].text, text, language) + text,
+    .map((word, index) =>
+      index === 0 ? word.text : getWordSeparator(words[index - 1].text, word, language) + word.text,
     )
     .join('');
 }

@@ -62,7 +62,7 @@ export function joinLines(text: string, language: string): string {
 export function tokenizeText(text: string, language: string): Token[] {
   const spacedTexts = joinLines(text, language).match(/\S+/g) ?? [];
   return spacedTexts.flatMap((spacedText, index) => {
-    const separator = index === 0 ? getWordSeparator('', spacedText, language) : ' ';
+    const separator = index === 0 ? getWordSeparator('', { text: spacedText }, language) : ' ';
     return splitText(spacedText, language).flatMap((wordText, wordIndex) =>
       splitWord(wordText).map((part, partIndex) => ({
         text: part,
@@ -85,7 +85,7 @@ function splitTimedWord(word: Word, language: string): Word[] {
 function tokenizeSegment(segment: SegmentContent, { language }: CueContext): TimedToken[] {
   const tokens: TimedToken[] = [];
   for (const word of removeDisfluencies(segment.words, language)) {
-    const separator = getWordSeparator(tokens.at(-1)?.text ?? '', word.text, language);
+    const separator = getWordSeparator(tokens.at(-1)?.text ?? '', word, language);
     splitTimedWord(word, language).forEach(({ text, startFrame, endFrame }, partIndex) => {
       tokens.push({
         text,

@@ -1,11 +1,13 @@
 import { NO_CHANGES, type Cue, type RowChanges, type SegmentContent } from '../model.ts';
-import { diffTimedTexts, findChangedRanges } from '../transcript/changed-ranges.ts';
 import type { Hunk } from '../transcript/word-diff.ts';
+import { sortByStartFrame } from '../transcript/word-timing.ts';
+import { joinWords } from '../word-joining.ts';
 import { selectNearby } from './alignment.ts';
 import { createCue, generateCuesInGaps } from './generation.ts';
 import { layOutTokens } from './line-breaking.ts';
 import type { CueContext } from './style.ts';
 import { assignAddedTokens, copyUnchangedSlots } from './token-assignment.ts';
+import { diffTokens } from './token-diff.ts';
 import { locateTokens, type Assignment, type TokenLocations } from './token-location.ts';
 import { tokenizeSegments, type Token } from './tokens.ts';
 
@@ -18,6 +20,16 @@ export interface TranscriptCorrection {
   nextSegments: readonly SegmentContent[];
   context: CueContext;
   createId: () => string;
+}
+
+/** Returns false if only speakers or paragraph boundaries change. */
+function changesWords({ previousSegments, nextSegments, context }: TranscriptCorrection): boolean {
+  const getText = (segments: readonly SegmentContent[]): string =>
+    joinWords(
+      sortByStartFrame(segments).flatMap((segment) => segment.words),
+      context.language,
+    );
+  return getText(previousSegments) !== getText(nextSegments);
 }
 
 /** Returns each cue's tokens: those that `next` assigns to it, and those of untouched paragraphs. */
@@ -72,13 +84,13 @@ function updateAffectedCues(
  */
 export function applyTranscriptCorrection(correction: TranscriptCorrection): RowChanges<Cue> {
   const { previousSegments, nextSegments, context, createId } = correction;
-  if (findChangedRanges(previousSegments, nextSegments).length === 0) return NO_CHANGES;
+  if (!changesWords(correction)) return NO_CHANGES;
 
   const touchedSegments = [...previousSegments, ...nextSegments];
   const cues = selectNearby(correction.cues, touchedSegments, context.frameRate);
   const previous = locateTokens(cues, tokenizeSegments(previousSegments, context), context);
   const nextTokens = tokenizeSegments(nextSegments, context);
-  const hunks = diffTimedTexts(previous.tokens, nextTokens);
+  const hunks = diffTokens(previous.tokens, nextTokens);
   const next = copyUnchangedSlots(previous, nextTokens, hunks);
   const uncoveredTokens = hunks.flatMap((hunk) =>
     assignAddedTokens(previous, next, hunk, cues, context),

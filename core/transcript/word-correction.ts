@@ -1,7 +1,7 @@
 import { countFrames } from '../frames.ts';
 import type { FrameRange, FrameRate, Word } from '../model.ts';
 import { isSentenceBoundary } from '../sentences.ts';
-import { normalizeWord, splitText } from '../text-splitting.ts';
+import { normalizeWord, splitText, splitWords } from '../text-splitting.ts';
 import { getWordSeparator } from '../word-joining.ts';
 import { diffTexts } from './word-diff.ts';
 import { clampFrame, distributeFrames, getDurationFrames, getSpan } from './word-timing.ts';
@@ -36,7 +36,7 @@ function joinParts(parts: readonly WordPart[], language: string): Word[] {
   parts.forEach(({ sourceWord, ...part }, index) => {
     const word = words.at(-1);
     const hasSameSource = sourceWord !== null && sourceWord === parts[index - 1]?.sourceWord;
-    if (word && hasSameSource && getWordSeparator(word.text, part.text, language) === '') {
+    if (word && hasSameSource && getWordSeparator(word.text, part, language) === '') {
       word.text += part.text;
       word.endFrame = Math.max(word.endFrame, part.endFrame);
       word.confidence = Math.max(word.confidence, part.confidence);
@@ -97,27 +97,27 @@ export function correctWords(
   text: string,
   context: CorrectionContext,
 ): Word[] {
-  const texts = splitText(text, context.language);
+  const typedWords = splitWords(text, context.language);
   const parts = words.flatMap((word) => splitWord(word, context.language));
   const hunks = diffTexts(
     parts.map((part) => normalizeWord(part.text)),
-    texts.map(normalizeWord),
+    typedWords.map((word) => normalizeWord(word.text)),
   );
 
   // Applying the last hunk first keeps the indexes of the others valid.
   for (const { previousStart, previousEnd, nextStart, nextEnd } of hunks.reverse()) {
     const isRespelling = previousEnd - previousStart === nextEnd - nextStart;
     if (isRespelling) continue;
-    const typedParts = texts
+    const typedParts = typedWords
       .slice(nextStart, nextEnd)
-      .map((partText) => ({ text: partText, confidence: CORRECTED_CONFIDENCE, sourceWord: null }));
+      .map((word) => ({ ...word, confidence: CORRECTED_CONFIDENCE, sourceWord: null }));
     if (previousStart === previousEnd) insertParts(parts, previousStart, typedParts, context);
     else replaceParts(parts, previousStart, previousEnd, typedParts);
   }
-  const respelledParts = parts.map((part, index) =>
-    part.text === texts[index]
-      ? part
-      : { ...part, text: texts[index], confidence: CORRECTED_CONFIDENCE },
-  );
+  const respelledParts = typedWords.map((word, index): WordPart => {
+    const { startFrame, endFrame, sourceWord, ...part } = parts[index];
+    const confidence = part.text === word.text ? part.confidence : CORRECTED_CONFIDENCE;
+    return { ...word, startFrame, endFrame, confidence, sourceWord };
+  });
   return joinParts(respelledParts, context.language);
 }

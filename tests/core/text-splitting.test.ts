@@ -1,4 +1,4 @@
-import { splitText } from '../../core/text-splitting.ts';
+import { splitText, splitWords } from '../../core/text-splitting.ts';
 import { joinWords } from '../../core/word-joining.ts';
 
 it.each([
@@ -13,8 +13,8 @@ it.each([
 it.each([
   ['ja', '昨日はFinal Cut Proで、𠮷野さんの「映画」を3本編集しました。'],
   ['zh-Hans', '他说：“我们在2026年用iPhone拍摄。”'],
-])('is the inverse of joinWords in %s', (language, text) => {
-  const words = splitText(text, language).map((wordText) => ({ text: wordText }));
-
-  expect(joinWords(words, language)).toBe(text);
+  ['zh-Hans', '我们用 iPhone 拍摄'],
+  ['th', 'สวัสดีครับ วันนี้เราถ่ายทำ 3 ฉาก'],
+])('joins the words of %s text %j to the same text', (language, text) => {
+  expect(joinWords(splitWords(text, language), language)).toBe(text);
 });

@@ -20,6 +20,7 @@ import {
 const wordSchema = frameRangeSchema
   .extend({
     text: textSchema.min(1).max(MAX_PARAGRAPH_LENGTH),
+    hasSpaceBefore: z.boolean().optional(),
     confidence: z.number().min(0).max(1),
   })
   .meta({ id: 'Word' });

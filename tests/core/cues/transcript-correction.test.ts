@@ -127,6 +127,19 @@ it('corrects Japanese without adding spaces', () => {
   expect(listTexts(correctedCues)).toEqual(['𠮷野さんの新作映画。']);
 });
 
+it('carries a space that is typed in Thai into the cue', () => {
+  const original = buildSegment('สวัสดี วันนี้', 0, { language: 'th' });
+
+  const correctedCues = correctCues(
+    [buildCue('สวัสดีวันนี้', 0, 32)],
+    [original],
+    correctText('สวัสดี วันนี้', original),
+    'th',
+  );
+
+  expect(listTexts(correctedCues)).toEqual(['สวัสดี วันนี้']);
+});
+
 describe('a cue merged across paragraphs', () => {
   const answer = buildSegment('Ready.', 30);
   const mergedCue = buildCue('Are you ready? Ready.', 0, 52, { isTimingEdited: true });

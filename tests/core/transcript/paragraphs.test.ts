@@ -94,6 +94,22 @@ describe('correctSegmentText', () => {
     ]);
   });
 
+  it('keeps a space that is typed between Thai words', () => {
+    const segment = buildSegment('สวัสดี วันนี้', 0, { language: 'th' });
+
+    expect(correctText(segment, 'สวัสดี วันนี้').words).toEqual([
+      segment.words[0],
+      { ...segment.words[1], hasSpaceBefore: true },
+    ]);
+  });
+
+  it('removes a space that is deleted between Thai words', () => {
+    const segment = buildSegment('สวัสดี วันนี้', 0, { language: 'th' });
+    const spacedSegment = correctText(segment, 'สวัสดี วันนี้');
+
+    expect(correctText(spacedSegment, 'สวัสดีวันนี้')).toEqual(segment);
+  });
+
   it('changes nothing when only whitespace differs', () => {
     expect(correctSegmentText(buildTranscript(pausedSegment), 0, ' We\nleft. ')).toEqual({
       savedRows: [],

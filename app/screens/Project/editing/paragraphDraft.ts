@@ -1,6 +1,6 @@
 import { MAX_PARAGRAPH_LENGTH } from '../../../../core/limits.ts';
 import type { RowChanges, Segment } from '../../../../core/model.ts';
-import { splitText } from '../../../../core/text-splitting.ts';
+import { splitWords } from '../../../../core/text-splitting.ts';
 import { correctSegmentText, type Transcript } from '../../../../core/transcript/paragraphs.ts';
 import { sortByStartFrame } from '../../../../core/transcript/word-timing.ts';
 import { joinWords } from '../../../../core/word-joining.ts';
@@ -27,8 +27,7 @@ export function updateDraft(store: ScreenStore, fields: Partial<ParagraphDraft>)
 
 /** Ignores whitespace that saving would drop. */
 export function isDraftChanged({ baseRow: { words, language }, text }: ParagraphDraft): boolean {
-  const typedWords = splitText(text, language).map((wordText) => ({ text: wordText }));
-  return joinWords(typedWords, language) !== joinWords(words, language);
+  return joinWords(splitWords(text, language), language) !== joinWords(words, language);
 }
 
 /** Returns `segments` with `baseRow`, even if another user has changed or deleted that row since. */

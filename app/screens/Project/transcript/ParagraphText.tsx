@@ -77,9 +77,7 @@ export function ParagraphText({ segment }: { segment: SyncedRow<'segments'> }): 
           index={index}
           text={word.text}
           separator={
-            index + 1 < words.length
-              ? getWordSeparator(word.text, words[index + 1].text, language)
-              : ''
+            index + 1 < words.length ? getWordSeparator(word.text, words[index + 1], language) : ''
           }
           highlight={findHighlight(index, index)}
           separatorHighlight={findHighlight(index, index + 1)}

@@ -45,7 +45,7 @@ export function Paragraph({
     ];
     return (
       <Fragment key={index}>
-        {index > 0 && getWordSeparator(words[index - 1].text, word.text, language)}
+        {index > 0 && getWordSeparator(words[index - 1].text, word, language)}
         <span
           ref={isCurrentMatch ? scrollToElement : null}
           className={classNames.filter(Boolean).join(' ')}
