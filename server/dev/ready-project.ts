@@ -46,6 +46,7 @@ export async function insertReadyProject(
       ...project,
       mediaInfo,
       status: 'ready',
+      hasTranscript: true,
       uploadedBytes: sizeBytes,
     });
     await replaceTranscript(transaction, project, language, segments);

@@ -6,6 +6,8 @@ CREATE TABLE projects (
   status text NOT NULL DEFAULT 'draft'
     CHECK (status IN ('draft', 'uploading', 'queued', 'transcribing', 'ready', 'failed')),
   failure_reason text,
+  -- Stays true while the project is transcribed again.
+  has_transcript boolean NOT NULL DEFAULT false,
 
   -- Null for an edit-package clip whose file has not been picked.
   file_name text,

@@ -13,6 +13,7 @@ export interface ProjectRecord {
   language: string;
   status: ProjectStatus;
   failureReason: string | null;
+  hasTranscript: boolean;
   fileName: string | null;
   sizeBytes: number | null;
   durationSec: number;

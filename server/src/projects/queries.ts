@@ -7,7 +7,8 @@ const PROJECT_COLUMNS = `
   projects.id, owner_id, owners.display_name AS owner_name, title, projects.language,
   projects.status, failure_reason, file_name, size_bytes, duration_sec, media_info, upload_id,
   uploaded_bytes, derived_file_kinds, source_clip_ref, transcribes_whole_file, speaker_count, terms,
-  has_proxy_failed, progress, remaining_sec, sequence, projects.created_at, updated_at,
+  has_proxy_failed, has_transcript, progress, remaining_sec, sequence, projects.created_at,
+  updated_at,
   json_build_object(
     'frameRate',
     json_build_object('numerator', frame_rate_numerator, 'denominator', frame_rate_denominator),
@@ -86,12 +87,13 @@ export function listMemberProjects(
   { statuses, titleText = '', after, limit }: ProjectFilter,
 ): Promise<MemberProject[]> {
   // Selecting the page's ids first keeps the other joins and the wide columns out of the sort.
+  // Titles come from file names, in which Apple's systems store accents as separate characters.
   return database.query(
     `${SELECT_MEMBER_PROJECTS} WHERE projects.id IN (
        SELECT projects.id FROM projects JOIN memberships ON project_id = projects.id
        WHERE user_id = $1
          AND ($2::text[] IS NULL OR projects.status = ANY($2))
-         AND ($3 = '' OR strpos(lower(title), lower($3)) > 0)
+         AND ($3 = '' OR strpos(lower(normalize(title)), lower(normalize($3))) > 0)
          AND ($4::timestamptz IS NULL OR (updated_at, projects.id) < ($4, $5::uuid))
        ORDER BY updated_at DESC, projects.id DESC LIMIT $6)
      ORDER BY updated_at DESC, projects.id DESC`,
@@ -162,7 +164,7 @@ export async function updateProject(
        size_bytes = $7, duration_sec = $8, media_info = $9, upload_id = $10, uploaded_bytes = $11,
        derived_file_kinds = $12, transcribes_whole_file = $13, speaker_count = $14, terms = $15,
        frame_rate_numerator = $16, frame_rate_denominator = $17, is_drop_frame = $18,
-       start_timecode_frame = $19, has_proxy_failed = $20,
+       start_timecode_frame = $19, has_proxy_failed = $20, has_transcript = $21,
        sequence = sequence + 1, updated_at = now()
      WHERE id = $1`,
     [
@@ -183,6 +185,7 @@ export async function updateProject(
       project.terms,
       ...getTimebaseValues(project.timebase),
       project.hasProxyFailed,
+      project.hasTranscript,
     ],
   );
 }

@@ -17,6 +17,7 @@ export function serializeProject(project: MemberProject, session: Session): Proj
     language: project.language,
     status: project.status,
     failureReason: project.failureReason,
+    hasTranscript: project.hasTranscript,
     progress: project.progress,
     remainingSec: project.remainingSec,
     fileName: project.fileName,

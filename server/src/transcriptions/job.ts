@@ -4,7 +4,7 @@ import type { WorkerDependencies } from '../dependencies.ts';
 import { probeMedia } from '../ffmpeg/probe.ts';
 import { getMediaKey } from '../media/storage-keys.ts';
 import type { ProjectRecord } from '../projects/project-record.ts';
-import { lockProject, updateProject } from '../projects/queries.ts';
+import { findProjectById, lockProject, updateProject } from '../projects/queries.ts';
 import type { Job } from '../queue/job.ts';
 import { saveMeasurement, settleMeasuredDuration } from './measurement.ts';
 import { completeTranscription, failTranscription } from './outcomes.ts';
@@ -48,27 +48,37 @@ function commitIfCurrent<Result>(
   });
 }
 
+/** The measurement commits alone, so that "Try again" after a length failure quotes it. */
+async function measureMediaOnce(
+  { database, queue }: WorkerDependencies,
+  transcription: Transcription,
+  mediaPath: string,
+  signal: AbortSignal,
+): Promise<void> {
+  if ((await findProjectById(database, transcription.projectId))?.mediaInfo) return;
+  const media = await probeMedia(mediaPath, signal);
+  await commitIfCurrent(database, transcription, (transaction, project) =>
+    saveMeasurement(transaction, queue, project, media),
+  );
+}
+
 async function transcribeMedia(
   dependencies: WorkerDependencies,
   transcription: Transcription,
   mediaPath: string,
   signal: AbortSignal,
 ): Promise<void> {
-  const { database, queue } = dependencies;
-  const media = await probeMedia(mediaPath, signal);
-  // The measurement commits alone, so that "Try again" after a length failure quotes it.
-  await commitIfCurrent(database, transcription, async (transaction, project) => {
-    if (!project.mediaInfo) await saveMeasurement(transaction, queue, project, media);
-  });
+  const { database } = dependencies;
+  await measureMediaOnce(dependencies, transcription, mediaPath, signal);
   const project = await commitIfCurrent(database, transcription, async (transaction, measured) => {
     await settleMeasuredDuration(transaction, measured, transcription);
     return measured;
   });
-  if (!project) return;
+  if (!project?.mediaInfo) return;
 
   const segments = await runRecognition(dependencies, transcription, {
     mediaPath,
-    media,
+    media: project.mediaInfo,
     signal,
     language: transcription.language,
     frameRate: project.timebase.frameRate,

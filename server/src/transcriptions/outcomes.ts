@@ -4,7 +4,6 @@ import { refundCanceledJob, refundFailedJob } from '../billing/refunds.ts';
 import type { Transaction } from '../database/database.ts';
 import type { ProjectRecord } from '../projects/project-record.ts';
 import { updateProject } from '../projects/queries.ts';
-import { hasSegments } from '../transcripts/queries.ts';
 import { replaceTranscript } from '../transcripts/replace-transcript.ts';
 import { deleteTranscription, findTranscription, type Transcription } from './queries.ts';
 
@@ -16,7 +15,7 @@ export async function completeTranscription(
 ): Promise<void> {
   await deleteTranscription(transaction, id);
   await replaceTranscript(transaction, project, language, segments);
-  await updateProject(transaction, { ...project, language, status: 'ready' });
+  await updateProject(transaction, { ...project, language, status: 'ready', hasTranscript: true });
 }
 
 /** Refunds the charge. A project that was being transcribed again keeps its transcript. */
@@ -28,7 +27,7 @@ export async function failTranscription(
 ): Promise<void> {
   await deleteTranscription(transaction, id);
   const failureReason = await refundFailedJob(transaction, chargeId, reason);
-  const status = (await hasSegments(transaction, project.id)) ? 'ready' : 'failed';
+  const status = project.hasTranscript ? 'ready' : 'failed';
   await updateProject(transaction, { ...project, status, failureReason });
 }
 

@@ -43,6 +43,11 @@ describe('the project list', () => {
     expect(await listTitles(user, { search: '% cOTTON' })).toEqual(['100% Cotton']);
   });
 
+  it('finds a title whose accent is a combining character', async () => {
+    const user = await createUserWithDrafts(['Cafe\u0301 interview']);
+    expect(await listTitles(user, { search: 'caf\u00e9' })).toEqual(['Cafe\u0301 interview']);
+  });
+
   it('filters by status', async () => {
     const user = await createUserWithDrafts(['Draft']);
     await server.createReadyProject(user.id, { title: 'Finished' });

@@ -49,6 +49,23 @@ describe('a transcription', () => {
       { index: 0, data: { text: 'first chunk' } },
     ]);
   });
+
+  it('reuses the stored measurement after a failed attempt', async () => {
+    recognize.mockImplementationOnce(async () => {
+      await server.dependencies.database.query(
+        `UPDATE projects SET media_info = media_info || '{"durationSec": 19}'
+         WHERE status = 'transcribing'`,
+      );
+      throw new Error('Simulated crash');
+    });
+    await transcribeMedia(await getTestMediaPath({ durationSec: 20 }));
+    expect(recognize.mock.lastCall?.[0].media.durationSec).toBe(19);
+  });
+
+  it('sets hasTranscript', async () => {
+    const { project } = await transcribeMedia(await getTestMediaPath());
+    expect(project.hasTranscript).toBe(true);
+  });
 });
 
 describe('the measured length', () => {
