@@ -1,6 +1,8 @@
--- The outcome of the latest invitation mail. Null for the owner.
 ALTER TABLE memberships
-  ADD COLUMN mail_status text CHECK (mail_status IN ('sending', 'sent', 'failed'));
+  -- The outcome of the latest invitation mail. Null for the owner.
+  ADD COLUMN mail_status text CHECK (mail_status IN ('sending', 'sent', 'failed')),
+  -- True from an activation by verified email until the member opens the project.
+  ADD COLUMN is_awaiting_first_open boolean NOT NULL DEFAULT false;
 
 -- Each mail has its own code, so that sending an invitation again leaves the earlier mail valid.
 -- A code grants access only while its membership is pending.

@@ -23,7 +23,7 @@ export function readAuthPolicy(environment: NodeJS.ProcessEnv): AuthPolicy {
   };
 }
 
-export function assertSignUpAllowed({ signUpDomains }: AuthPolicy, email: string): void {
+export function assertEmailDomainAllowed({ signUpDomains }: AuthPolicy, email: string): void {
   if (signUpDomains.length > 0 && !signUpDomains.some((domain) => email.endsWith(`@${domain}`))) {
     throw new ApiError(
       403,

@@ -5,7 +5,7 @@ import type { Dependencies } from '../dependencies.ts';
 import { ApiError } from '../http/api-error.ts';
 import { emailCodeJob, requestEmailCode, verifyEmail } from './email-codes.ts';
 import { assertPasswordUnchanged, checkPassword } from './passwords.ts';
-import { assertSignUpAllowed } from './policy.ts';
+import { assertEmailDomainAllowed } from './policy.ts';
 import type { SignInInput, SignInResult, SignUpInput } from './schemas.ts';
 import { startSession } from './sessions.ts';
 import { insertUser, type NewUser } from './user-queries.ts';
@@ -21,7 +21,7 @@ export async function createAccount(
   { authPolicy, edition }: Dependencies,
   user: NewUser,
 ): Promise<string> {
-  assertSignUpAllowed(authPolicy, user.email);
+  assertEmailDomainAllowed(authPolicy, user.email);
   const userId = await insertUser(transaction, user);
   if (!userId) throw new ApiError(409, 'email_taken', 'An account with this email exists');
   if (edition === 'hosted') await grantFreeTrial(transaction, userId);

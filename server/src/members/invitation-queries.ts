@@ -82,9 +82,21 @@ export async function activatePendingInvitations(
   email: string,
 ): Promise<void> {
   await transaction.query(
-    `UPDATE memberships SET user_id = $1, status = 'active'
+    `UPDATE memberships SET user_id = $1, status = 'active', is_awaiting_first_open = true
      WHERE invite_email = $2 AND status = 'pending'
        AND project_id NOT IN (SELECT project_id FROM memberships WHERE user_id = $1)`,
     [userId, email],
+  );
+}
+
+export async function markProjectOpened(
+  database: Queryable,
+  userId: string,
+  projectId: string,
+): Promise<void> {
+  await database.query(
+    `UPDATE memberships SET is_awaiting_first_open = false
+     WHERE user_id = $1 AND project_id = $2 AND is_awaiting_first_open`,
+    [userId, projectId],
   );
 }

@@ -1,4 +1,5 @@
 import { hashCode } from '../auth/codes.ts';
+import { assertEmailDomainAllowed } from '../auth/policy.ts';
 import type { Database, Transaction } from '../database/database.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { ApiError } from '../http/api-error.ts';
@@ -38,12 +39,13 @@ async function enqueueInvitationMail(
 
 /** Returns nothing, so that the response is the same whether or not the email has an account. */
 export async function inviteMember(
-  { database, queue }: Dependencies,
+  { authPolicy, database, queue }: Dependencies,
   userId: string,
   projectId: string,
   invitation: Invitation,
 ): Promise<void> {
   const { inviteEmail } = invitation;
+  assertEmailDomainAllowed(authPolicy, inviteEmail);
   await enforceRateLimit(database, INVITATION_LIMIT, userId);
   await database.runTransaction(async (transaction) => {
     await lockAuthorizedProject(transaction, userId, projectId, 'share');
@@ -66,8 +68,8 @@ export async function resendInvitation(
   await enforceRateLimit(database, RESEND_LIMIT, `${userId}/${params.membershipId}`);
   await database.runTransaction(async (transaction) => {
     await lockAuthorizedProject(transaction, userId, params.projectId, 'share');
-    const { id, status } = await getMembership(transaction, params);
-    if (status === 'active') {
+    const { id, invitationStatus } = await getMembership(transaction, params);
+    if (invitationStatus === null) {
       throw new ApiError(409, 'invitation_accepted', `Membership ${id} is already active`);
     }
     await enqueueInvitationMail(transaction, queue, params);

@@ -6,7 +6,7 @@ import type { Membership, MembershipParams } from './schemas.ts';
 const SELECT_MEMBERSHIPS = `
   SELECT memberships.id, project_id, user_id, display_name, invite_email, role, status,
     CASE
-      WHEN status = 'active' THEN NULL
+      WHEN status = 'active' AND NOT is_awaiting_first_open THEN NULL
       WHEN mail_status = 'sent' AND NOT EXISTS (
         SELECT FROM invitation_codes WHERE membership_id = memberships.id AND expires_at > now()
       ) THEN 'expired'

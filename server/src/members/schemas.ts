@@ -21,7 +21,11 @@ export const membershipSchema = z
     displayName: z.string().nullable(),
     inviteEmail: z.string().nullable().describe('Null unless the owner asks'),
     role: z.enum(ROLES),
-    status: z.enum(['pending', 'active']),
+    status: z
+      .enum(['pending', 'active'])
+      .describe(
+        'An invited account is listed as pending until it enters its code or opens the project',
+      ),
     invitationStatus: z
       .enum(['sending', 'sent', 'failed', 'expired'])
       .nullable()

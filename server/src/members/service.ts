@@ -8,6 +8,7 @@ import {
   lockAuthorizedProject,
 } from '../projects/access.ts';
 import { advanceSequence } from '../projects/queries.ts';
+import { markProjectOpened } from './invitation-queries.ts';
 import { deleteMembership, findMembership, listMemberships, updateRole } from './queries.ts';
 import type { Membership, MembershipParams } from './schemas.ts';
 
@@ -33,6 +34,12 @@ function assertNotOwner({ id, role }: Membership): void {
   }
 }
 
+/** Makes an unanswered invitation look the same whether or not its email has an account. */
+function concealInvitedAccount(membership: Membership): Membership {
+  if (membership.invitationStatus === null) return membership;
+  return { ...membership, status: 'pending', userId: null, displayName: null };
+}
+
 /** Only the owner receives emails and pending memberships. */
 export async function listMembers(
   database: Queryable,
@@ -40,7 +47,8 @@ export async function listMembers(
   projectId: string,
 ): Promise<Membership[]> {
   const { role } = await authorizeProject(database, userId, projectId, 'read');
-  const memberships = await listMemberships(database, projectId);
+  await markProjectOpened(database, userId, projectId);
+  const memberships = (await listMemberships(database, projectId)).map(concealInvitedAccount);
   if (canPerformAction(role, 'share')) return memberships;
   return memberships
     .filter(({ status }) => status === 'active')

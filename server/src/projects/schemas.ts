@@ -36,7 +36,9 @@ export const projectSchema = z
     language: z.string(),
     status: z.enum(PROJECT_STATUSES),
     failureReason: z.string().nullable(),
-    hasTranscript: z.boolean().meta({ description: 'Stays true while the project is transcribed again.' }),
+    hasTranscript: z
+      .boolean()
+      .meta({ description: 'Stays true while the project is transcribed again.' }),
     progress: z.number().nullable().meta({ description: 'Of the transcription, from 0 to 1.' }),
     remainingSec: z.int().nullable(),
     fileName: z.string().nullable(),

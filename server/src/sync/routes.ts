@@ -5,6 +5,7 @@ import {
 } from '../../../core/sync/collections.ts';
 import { projectParamsSchema } from '../http/common-schemas.ts';
 import { defineRoute, type Route } from '../http/route.ts';
+import { markProjectOpened } from '../members/invitation-queries.ts';
 import { authorizeProject } from '../projects/access.ts';
 import { getChanges } from './changes.ts';
 import { submitEdit } from './edits.ts';
@@ -43,8 +44,10 @@ export const syncRoutes: Route[] = [
     params: projectParamsSchema,
     query: z.object({ since: naturalNumberParameterSchema }),
     response: changePageSchema,
-    handle: ({ session, params, query }, { database }) =>
-      getChanges(database, session, params.projectId, query.since),
+    async handle({ session, params: { projectId }, query: { since } }, { database }) {
+      if (since === 0) await markProjectOpened(database, session.userId, projectId);
+      return getChanges(database, session, projectId, since);
+    },
   }),
   defineRoute({
     method: 'get',

@@ -1,5 +1,7 @@
 import { afterAll, expect, it } from 'vitest';
+import { inviteMember } from '../members/support.ts';
 import { waitForMailedCode } from '../support/mailed-codes.ts';
+import { createDraft, createUser } from '../support/test-client.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { createEmail, sendSignIn, sendSignUp } from './support/accounts.ts';
 
@@ -21,6 +23,12 @@ it.each(['example.test', 'other-studio.test', 'studio.test.example.test'])(
     expect(response.body.error.code).toBe('email_domain_not_allowed');
   },
 );
+
+it('refuses an invitation to another domain', async () => {
+  const owner = await createUser(server);
+  const response = await inviteMember(owner, await createDraft(owner), 'client@example.test');
+  expect(response.body.error.code).toBe('email_domain_not_allowed');
+});
 
 it('starts no session at sign-up', async () => {
   const response = await sendSignUp(server, createEmail('post.test'));

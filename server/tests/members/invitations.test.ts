@@ -2,13 +2,14 @@ import { afterAll, afterEach, beforeEach, describe, expect, it, vi } from 'vites
 import { activatePendingInvitations } from '../../src/members/invitation-queries.ts';
 import {
   createDraft,
+  createMember,
   createUser,
   getProject,
   waitUntil,
   type TestUser,
 } from '../support/test-client.ts';
 import { startTestServer } from '../support/test-server.ts';
-import { findMember, getMembershipPath, inviteMember } from './support.ts';
+import { findMember, getMembershipPath, inviteMember, listMembers } from './support.ts';
 
 const server = await startTestServer();
 const { database, mailer } = server.dependencies;
@@ -128,6 +129,45 @@ describe('inviting', () => {
     const response = await inviteMember(owner, projectId, 'client@example.test');
 
     expect(response.status).toBe(429);
+  });
+});
+
+describe('an invited account with a verified email', () => {
+  beforeEach(async () => {
+    await markEmailVerified(invitee);
+    await sendInvitation();
+    await waitForInvitationStatus();
+  });
+
+  it('is listed for the owner like an email without an account', async () => {
+    expect(await findMember(owner, projectId, invitee.email)).toMatchObject({
+      status: 'pending',
+      invitationStatus: 'sent',
+      userId: null,
+      displayName: null,
+    });
+  });
+
+  it('is not listed for other members', async () => {
+    const editor = await createMember(server, projectId, 'editor', 'Priya');
+
+    const members = await listMembers(editor, projectId);
+
+    expect(members.map(({ displayName }) => displayName)).toEqual(['Maya', 'Priya']);
+  });
+
+  it('can be sent the invitation again', async () => {
+    expect((await resendInvitation()).status).toBe(204);
+  });
+
+  it('is listed by name once it has opened the project', async () => {
+    await invitee.api.get(`/projects/${projectId}/changes`).query({ since: 0 }).expect(200);
+
+    expect(await findMember(owner, projectId, invitee.email)).toMatchObject({
+      status: 'active',
+      invitationStatus: null,
+      displayName: 'Jonas',
+    });
   });
 });
 
