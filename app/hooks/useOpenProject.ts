@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import type { CueContext } from '../../core/cues/style.ts';
 import { canPerformAction, type ProjectAction } from '../../core/roles.ts';
 import type { CollectionName, ProjectRows, SyncedRow } from '../../core/sync/collections.ts';
+import { getLanguageRows } from '../../core/sync/language-rows.ts';
 import type { Project } from '../services/api/schema.ts';
 import { EMPTY_ROWS, getCueContext } from '../services/sync/projectContent.ts';
 import type { LocalProject } from '../services/sync/SyncManager.ts';
@@ -41,7 +42,7 @@ export function useLanguageRows<Name extends 'segments' | 'cues'>(
   language: string,
 ): readonly SyncedRow<Name>[] {
   const rows: readonly SyncedRow<Name>[] = useRows(collection);
-  return useMemo(() => rows.filter((row) => row.language === language), [rows, language]);
+  return getLanguageRows(rows, language);
 }
 
 export function useCueContext(language: string): CueContext {

@@ -4,11 +4,13 @@ import { useEffect } from 'react';
 import { showToast } from '../components/toasts.ts';
 import { getErrorMessage } from '../locales/errorMessages.ts';
 import type { SyncEvent } from '../services/sync/syncDependencies.ts';
-import { useAccountScope } from './useScopes.ts';
+import { useAccountScope, useAppScope } from './useScopes.ts';
 
 function showSyncToast(event: SyncEvent, openHistory: () => void): void {
   if (event.kind === 'projectRemoved') {
     showToast('info', t('sync.projectRemoved', { title: event.projectTitle }));
+  } else if (event.kind === 'storageFailed') {
+    showToast('error', t('transcript.storageFailed'));
   } else if (event.kind === 'conflict') {
     const { isOwnSaveKept, otherUserName: name } = event.notice;
     const description = t(isOwnSaveKept ? 'sync.ownSaveKept' : 'sync.ownSaveReplaced', { name });
@@ -21,15 +23,17 @@ function showSyncToast(event: SyncEvent, openHistory: () => void): void {
   }
 }
 
-/** Announces conflicts, rejected edits and removed projects on whichever screen is open. */
+/** Announces conflicts, rejected edits, storage failures and removed projects on any screen. */
 export function useSyncToasts(): void {
   const { syncManager } = useAccountScope();
+  const { crashReporter } = useAppScope().device;
   const navigation = useNavigation();
   useEffect(
     () =>
-      syncManager.addListener((event) =>
-        showSyncToast(event, () => navigation.navigate('History', { projectId: event.projectId })),
-      ),
-    [syncManager, navigation],
+      syncManager.addListener((event) => {
+        if (event.kind === 'storageFailed') crashReporter.recordError(event.error);
+        showSyncToast(event, () => navigation.navigate('History', { projectId: event.projectId }));
+      }),
+    [syncManager, crashReporter, navigation],
   );
 }

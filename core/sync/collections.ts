@@ -8,6 +8,7 @@ import type {
   TranscriptRange,
   Translation,
 } from '../model.ts';
+import type { RowVersion } from './versions.ts';
 
 /** The row type of each collection that clients replicate. */
 export interface RowByCollection {
@@ -37,14 +38,6 @@ export const COLLECTION_NAMES: readonly CollectionName[] = [
   'translations',
   'shotChanges',
 ];
-
-/** Revisions are edit ids, so an offline client knows the revisions that its edits produce. */
-export interface RowVersion {
-  /** The last edit of the row. */
-  revision: string;
-  /** The last edit that created, split or merged the row. */
-  structureRevision: string;
-}
 
 export type SyncedRow<Name extends CollectionName> = RowByCollection[Name] & RowVersion;
 

@@ -1,6 +1,7 @@
 import type { CueContext } from '../cues/style.ts';
 import { applyTranscriptCorrection } from '../cues/transcript-correction.ts';
 import type { Cue, RowChanges, Segment } from '../model.ts';
+import type { EditedRows } from './edits.ts';
 
 /**
  * Returns the cue changes that the transcript edit `editId` causes. The ids of new cues derive
@@ -8,7 +9,7 @@ import type { Cue, RowChanges, Segment } from '../model.ts';
  */
 export function deriveCueChanges(
   editId: string,
-  { previousRows, nextRows }: { previousRows: readonly Segment[]; nextRows: readonly Segment[] },
+  { previousRows, nextRows }: EditedRows<Segment>,
   cues: readonly Cue[],
   context: CueContext,
 ): RowChanges<Cue> {

@@ -1,5 +1,7 @@
-import type { RowChanges } from '../model.ts';
-import type { EditableCollectionName, RowByCollection, RowVersion } from './collections.ts';
+import type { RowChanges, Word } from '../model.ts';
+import { getSpan } from '../transcript/word-timing.ts';
+import type { EditableCollectionName, RowByCollection } from './collections.ts';
+import { getVersion, VERSION_KEYS, type EditKind, type RowVersion } from './versions.ts';
 
 export interface RowChange<Row> {
   id: string;
@@ -17,16 +19,23 @@ export interface Edit<Name extends EditableCollectionName = EditableCollectionNa
   changes: RowChange<RowByCollection[Name]>[];
 }
 
-const METADATA_KEYS = new Set(['id', 'revision', 'structureRevision']);
+/** The rows that an edit touched, before and after it. */
+export interface EditedRows<Row> {
+  previousRows: readonly Row[];
+  nextRows: readonly Row[];
+}
 
-/** Returns true if the edit may move words between rows, as a split, merge or restore does. */
-export function isRestructuring(changes: readonly RowChange<unknown>[]): boolean {
-  return changes.some(({ base, fields }) => {
+const METADATA_KEYS = new Set(['id', ...VERSION_KEYS]);
+
+/** A user's edit restructures if it may move words between rows, as a split or merge does. */
+export function getEditKind(changes: readonly RowChange<unknown>[]): EditKind {
+  const isRestructuring = changes.some(({ base, fields }) => {
     if (base === null || fields === null) return true;
     const movesParagraphEdge =
       'words' in fields && ('startFrame' in fields || 'endFrame' in fields);
     return movesParagraphEdge && changes.length > 1;
   });
+  return isRestructuring ? 'restructuring' : 'update';
 }
 
 function isEqualJson(first: unknown, second: unknown): boolean {
@@ -62,7 +71,7 @@ export function diffRows<Row extends { id: string }>(
 ): RowChange<Row>[] {
   const getBase = (id: string): RowVersion | null => {
     const row = baseRows.get(id);
-    return row ? { revision: row.revision, structureRevision: row.structureRevision } : null;
+    return row ? getVersion(row) : null;
   };
   const saves = savedRows
     .map((row) => ({
@@ -77,6 +86,12 @@ export function diffRows<Row extends { id: string }>(
   return [...saves, ...deletions];
 }
 
+/** New words also set the paragraph's range, which a concurrent correction may have moved. */
+function patchRow<Row>(row: Row | undefined, { id, fields }: RowChange<Row>): Row {
+  const span = fields && 'words' in fields && getSpan(fields.words as Word[]);
+  return { ...row, ...span, ...fields, id } as Row;
+}
+
 /** The inverse of `diffRows`. Leaves out an update of a row that `currentRows` lacks. */
 export function patchRows<Row extends { id: string }>(
   currentRows: ReadonlyMap<string, Row>,
@@ -85,7 +100,7 @@ export function patchRows<Row extends { id: string }>(
   return {
     savedRows: changes
       .filter(({ id, base, fields }) => fields !== null && (base === null || currentRows.has(id)))
-      .map(({ id, fields }) => ({ ...currentRows.get(id), ...fields, id }) as Row),
+      .map((change) => patchRow(currentRows.get(change.id), change)),
     deletedIds: changes.filter(({ fields }) => fields === null).map(({ id }) => id),
   };
 }

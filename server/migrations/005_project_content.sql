@@ -1,3 +1,5 @@
+-- The keys of segments and cues start with the id, so that each query has one usable index: the
+-- planner cannot choose between two that start with a project of which it has no statistics yet.
 CREATE TABLE segments (
   project_id uuid NOT NULL REFERENCES projects ON DELETE CASCADE,
   id text NOT NULL,
@@ -9,7 +11,7 @@ CREATE TABLE segments (
   source_text text,
   is_outdated boolean NOT NULL,
   search_vector tsvector NOT NULL,
-  PRIMARY KEY (project_id, id)
+  PRIMARY KEY (id, project_id)
 );
 CREATE INDEX ON segments (project_id, language, start_frame, end_frame);
 CREATE INDEX ON segments USING gin (search_vector);
@@ -25,7 +27,7 @@ CREATE TABLE subtitle_cues (
   is_text_edited boolean NOT NULL,
   is_timing_edited boolean NOT NULL,
   is_outdated boolean NOT NULL,
-  PRIMARY KEY (project_id, id)
+  PRIMARY KEY (id, project_id)
 );
 CREATE INDEX ON subtitle_cues (project_id, language, start_frame, end_frame);
 

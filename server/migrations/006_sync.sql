@@ -4,9 +4,10 @@ CREATE TABLE row_states (
   collection text NOT NULL,
   id text NOT NULL,
   sequence bigint NOT NULL,
-  revision text NOT NULL,
+  text_revision text NOT NULL,
+  details_revision text NOT NULL,
   structure_revision text NOT NULL,
-  -- The last change by a user to the text, and to any other field. Null if there has been none.
+  -- The user's saves that made the current text, and the other fields. Null for automatic values.
   text_saved_by uuid REFERENCES users ON DELETE SET NULL,
   text_saved_at timestamptz(3),
   details_saved_by uuid REFERENCES users ON DELETE SET NULL,

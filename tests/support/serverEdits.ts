@@ -1,6 +1,6 @@
 /** Changes a project through the API, as another device does. */
 import { randomUUID } from 'node:crypto';
-import type { RowVersion } from '../../core/sync/collections.ts';
+import { getVersion, type RowVersion } from '../../core/sync/versions.ts';
 import { FIFTY_CHARACTER_LINE } from './sampleTexts.ts';
 import { fetchSegments } from './serverContent.ts';
 import type { TestUser } from './TestServer.ts';
@@ -13,11 +13,8 @@ export function buildRowCreation<Fields>(fields: Fields) {
   return buildEdit({ id: randomUUID(), base: null, fields });
 }
 
-export function buildRowUpdate<Fields>(
-  { id, revision, structureRevision }: RowVersion & { id: string },
-  fields: Fields,
-) {
-  return buildEdit({ id, base: { revision, structureRevision }, fields });
+export function buildRowUpdate<Fields>(row: RowVersion & { id: string }, fields: Fields) {
+  return buildEdit({ id: row.id, base: getVersion(row), fields });
 }
 
 /** Returns the payment fields of an order that the user's credit covers. */

@@ -5,7 +5,10 @@ import { KeyValueStorage } from '../../app/services/storage/KeyValueStorage.ts';
 import type { SyncEvent } from '../../app/services/sync/syncDependencies.ts';
 import { SyncManager } from '../../app/services/sync/SyncManager.ts';
 import type { Segment } from '../../core/model.ts';
+import { splitSegment } from '../../core/transcript/paragraphs.ts';
+import { renameSpeaker } from '../../core/transcript/speakers.ts';
 import { MemoryStorage } from '../support/MemoryStorage.ts';
+import { server } from '../support/sharedServer.ts';
 import { type TestUser } from '../support/TestServer.ts';
 
 export type NetworkFault = 'none' | 'dropRequest' | 'dropResponse' | 'duplicateRequest';
@@ -38,6 +41,13 @@ export class SyncTestClient {
     return client;
   }
 
+  /** Opens a ready project of a new user. */
+  static async openNewProject(wordCount?: number) {
+    const user = await server.createUser();
+    const mediaPath = await server.getMediaPath();
+    return this.openProject(user, await server.createReadyProject(user, { mediaPath, wordCount }));
+  }
+
   get project() {
     return this.manager.getProject(this.projectId);
   }
@@ -46,8 +56,18 @@ export class SyncTestClient {
     return this.project.sync.store.getState().content!.rows;
   }
 
+  get paragraphWordCounts() {
+    return this.rows.segments.map((segment) => segment.words.length);
+  }
+
   get firstWord() {
     return this.rows.segments[0].words[0].text;
+  }
+
+  /** Opens this client's project on the phone of a new member. */
+  async openAsMember(role: 'editor' | 'viewer') {
+    const member = await server.createMember(this.projectId, role);
+    return SyncTestClient.openProject(member, this.projectId);
   }
 
   /** Discards everything in memory, and opens the project again. */
@@ -73,6 +93,18 @@ export class SyncTestClient {
   correctFirstWord(text: string) {
     return this.project.editor.saveChanges('segments', ({ rows }) =>
       replaceWord(rows.segments[0], 0, text),
+    );
+  }
+
+  renameFirstSpeaker(name: string) {
+    return this.project.editor.saveChanges('segments', ({ rows }) =>
+      renameSpeaker(rows.segments, rows.segments[0].speaker, name),
+    );
+  }
+
+  splitFirstParagraph(wordIndex: number) {
+    return this.project.editor.saveChanges('segments', ({ rows }) =>
+      splitSegment(rows.segments[0], wordIndex, randomUUID),
     );
   }
 

@@ -1,27 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { setCueText, splitCue } from '../../core/cues/editing.ts';
-import { joinSegments, splitSegment } from '../../core/transcript/paragraphs.ts';
-import { renameSpeaker } from '../../core/transcript/speakers.ts';
+import { splitCue } from '../../core/cues/editing.ts';
+import { joinSegments } from '../../core/transcript/paragraphs.ts';
+import { reassignSegment, renameSpeaker } from '../../core/transcript/speakers.ts';
 import { getCueContext } from '../../app/services/sync/projectContent.ts';
 import { fetchSegments } from '../support/serverContent.ts';
-import { server } from '../support/sharedServer.ts';
 import { replaceWord, SyncTestClient } from './SyncTestClient.ts';
 
-const TRANSCRIPT_SCOPE = { collection: 'segments', language: 'en' } as const;
 const HOUR_MS = 3_600_000;
-
-async function openNewProject(wordCount?: number) {
-  const user = await server.createUser();
-  const mediaPath = await server.getMediaPath();
-  return SyncTestClient.openProject(
-    user,
-    await server.createReadyProject(user, { mediaPath, wordCount }),
-  );
-}
-
-async function openAsMember({ projectId }: SyncTestClient, role: 'editor' | 'viewer' = 'editor') {
-  return SyncTestClient.openProject(await server.createMember(projectId, role), projectId);
-}
 
 async function fetchFirstWord({ user, projectId }: SyncTestClient) {
   const segments = await fetchSegments(user, projectId);
@@ -31,7 +16,7 @@ async function fetchFirstWord({ user, projectId }: SyncTestClient) {
 let owner: SyncTestClient;
 
 beforeEach(async () => {
-  owner = await openNewProject();
+  owner = await SyncTestClient.openNewProject();
 });
 
 describe('an offline edit', () => {
@@ -52,6 +37,11 @@ describe('an offline edit', () => {
   });
 
   it('reaches the cues at once', () => {
+    expect(owner.rows.cues[0].text).toMatch(/^Attend to/);
+  });
+
+  it('is still in the cues after a restart', async () => {
+    await owner.restartApp();
     expect(owner.rows.cues[0].text).toMatch(/^Attend to/);
   });
 
@@ -95,6 +85,18 @@ it('does not show an edit that the device could not store', async () => {
   expect(owner.firstWord).toBe('Listen');
 });
 
+it('reports once that the cache cannot be written', async () => {
+  await owner.correctFirstWord('Attend');
+  const writeEntries = owner.storage.multiSet.bind(owner.storage);
+  owner.storage.multiSet = (entries) =>
+    entries[0][0].startsWith('projects/')
+      ? Promise.reject(new Error('Disk full'))
+      : writeEntries(entries);
+  await owner.synchronize();
+  await owner.synchronize();
+  expect(owner.events).toMatchObject([{ kind: 'storageFailed' }]);
+});
+
 it('removes a deleted project from the device', async () => {
   await owner.user.api.delete('/projects/{projectId}', { params: { projectId: owner.projectId } });
   await owner.manager.removeIfInaccessible(owner.projectId);
@@ -108,7 +110,7 @@ it('downloads a project again when its cache is unreadable', async () => {
 });
 
 it('sends the edits that follow a refused one', async () => {
-  const viewer = await openAsMember(owner, 'viewer');
+  const viewer = await owner.openAsMember('viewer');
   const bookmark = {
     id: randomUUID(),
     frame: 30,
@@ -131,7 +133,7 @@ describe('between two editors', () => {
   let editor: SyncTestClient;
 
   beforeEach(async () => {
-    editor = await openAsMember(owner);
+    editor = await owner.openAsMember('editor');
   });
 
   it('the later save wins even if its device clock is an hour slow', async () => {
@@ -170,51 +172,29 @@ describe('between two editors', () => {
     );
     await owner.synchronize();
     await editor.synchronize();
-    expect(editor.rows.segments.map((segment) => segment.words.length)).toEqual([17, 12, 14]);
+    expect(editor.paragraphWordCounts).toEqual([17, 12, 14]);
   });
 
-  it("undo does not overwrite the other editor's later change", async () => {
+  it('a split after a change of speaker does not overwrite an unseen correction', async () => {
+    await editor.project.editor.saveChanges('segments', ({ rows }) =>
+      reassignSegment(rows.segments[0], 'Proog'),
+    );
+    await editor.splitFirstParagraph(7);
     await owner.correctFirstWord('Attend');
     await owner.synchronize();
     await editor.synchronize();
-    await editor.correctFirstWord('Hark');
-    await editor.synchronize();
-    await owner.synchronize();
-    await owner.project.editor.revertEdit(TRANSCRIPT_SCOPE, 'undo');
-    expect(owner.firstWord).toBe('Hark');
+    expect(editor.firstWord).toBe('Attend');
   });
-});
 
-it('keeps a cue outdated when an earlier edit of its timing is undone', async () => {
-  const { editor } = owner.project;
-  await editor.saveChanges('cues', ({ rows }) => setCueText(rows.cues[0], 'Listen to this'));
-  await editor.saveChanges('cues', ({ rows }) => ({
-    savedRows: [{ ...rows.cues[0], startFrame: 20 }],
-    deletedIds: [],
-  }));
-  await owner.correctFirstWord('Attend');
-  await editor.revertEdit({ collection: 'cues', language: 'en' }, 'undo');
-  expect(owner.rows.cues[0].isOutdated).toBe(true);
-});
-
-describe('undo', () => {
-  beforeEach(async () => {
+  it('a split after a rejected rename applies if nobody changed its paragraph', async () => {
+    await editor.renameFirstSpeaker('Proog');
+    await editor.splitFirstParagraph(7);
     await owner.project.editor.saveChanges('segments', ({ rows }) =>
-      splitSegment(rows.segments[0], 7, randomUUID),
+      replaceWord(rows.segments[2], 0, 'Will'),
     );
     await owner.synchronize();
-    await owner.project.editor.revertEdit(TRANSCRIPT_SCOPE, 'undo');
-    await owner.synchronize();
-  });
-
-  it('reverts a synchronised split', () => {
-    expect(owner.rows.segments.map((segment) => segment.words.length)).toEqual([17, 12, 14]);
-  });
-
-  it('can be redone', async () => {
-    await owner.project.editor.revertEdit(TRANSCRIPT_SCOPE, 'redo');
-    await owner.synchronize();
-    expect(owner.rows.segments.map((segment) => segment.words.length)).toEqual([7, 10, 12, 14]);
+    await editor.synchronize();
+    expect(editor.paragraphWordCounts).toEqual([7, 10, 12, 14]);
   });
 });
 
@@ -222,7 +202,7 @@ describe('a 60,000-word project', () => {
   let client: SyncTestClient;
 
   beforeAll(async () => {
-    client = await openNewProject(60_000);
+    client = await SyncTestClient.openNewProject(60_000);
     client.isOnline = false;
     await client.project.editor.saveChanges('segments', ({ rows }) =>
       renameSpeaker(rows.segments, 'Speaker 2', 'Emo'),

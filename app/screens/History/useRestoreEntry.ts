@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { setCueText } from '../../../core/cues/editing.ts';
 import { listReadyLanguages } from '../../../core/languages.ts';
+import { getLanguageRows } from '../../../core/sync/language-rows.ts';
 import { restoreSegmentVersion } from '../../../core/transcript/history.ts';
 import { useProject, useRows } from '../../hooks/useOpenProject.ts';
 import { useSaveChanges } from '../../hooks/useProjectEditing.ts';
@@ -19,10 +20,13 @@ export function useRestoreEntry(entry: HistoryEntry): (() => Promise<boolean>) |
   if (segment) {
     if (!languages.includes(segment.language)) return null;
     return () =>
-      saveChanges('segments', ({ rows }) => {
-        const segments = rows.segments.filter(({ language }) => language === segment.language);
-        return restoreSegmentVersion(segments, segment, randomUUID);
-      });
+      saveChanges('segments', ({ rows }) =>
+        restoreSegmentVersion(
+          getLanguageRows(rows.segments, segment.language),
+          segment,
+          randomUUID,
+        ),
+      );
   }
   if (!row) return null;
   if ('text' in row) return () => saveChanges('cues', () => setCueText(row, text));

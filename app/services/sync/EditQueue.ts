@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
+import type { Cue } from '../../../core/model.ts';
 import type { EditableCollectionName } from '../../../core/sync/collections.ts';
-import type { Edit } from '../../../core/sync/edits.ts';
+import type { Edit, RowChange } from '../../../core/sync/edits.ts';
 import type { KeyValueStorage } from '../storage/KeyValueStorage.ts';
 
 export interface PendingEdit<
@@ -8,6 +9,10 @@ export interface PendingEdit<
 > extends Edit<Name> {
   projectId: string;
   collection: Name;
+  /** What the server will derive from a transcript edit. These changes are shown, but not sent. */
+  cueChanges: RowChange<Cue>[];
+  /** The edit that this one completes. If that is rejected, this one is discarded. */
+  parentId?: string;
 }
 
 /** An edit with one slice of its changes. Slices keep each stored value small. */
@@ -23,7 +28,7 @@ function listPageKeys(editId: string, pageCount: number): string[] {
 }
 
 function countPages(edit: PendingEdit): number {
-  return Math.ceil(edit.changes.length / CHANGES_PER_PAGE);
+  return Math.ceil(Math.max(edit.changes.length, edit.cueChanges.length) / CHANGES_PER_PAGE);
 }
 
 /** The durable first-in, first-out queue of the edits that the local replicas do not contain yet. */
@@ -40,12 +45,16 @@ export class EditQueue {
       .map(([, page]) => page)
       .sort((first, second) => first.queueIndex - second.queueIndex);
 
-    const edits = firstPages.flatMap(({ id, projectId, collection, savedAt, pageCount }) => {
-      const pages = listPageKeys(id, pageCount).flatMap((key) => pageByKey.get(key) ?? []);
-      // Pages are missing only if the app stopped before the edit was saved or after it was sent.
-      if (pages.length < pageCount) return [];
-      return { id, projectId, collection, savedAt, changes: pages.flatMap((page) => page.changes) };
-    });
+    const edits = firstPages.flatMap(
+      ({ id, projectId, collection, savedAt, parentId, pageCount }) => {
+        const pages = listPageKeys(id, pageCount).flatMap((key) => pageByKey.get(key) ?? []);
+        // Pages are missing only if the app stopped before the edit was saved or after it was sent.
+        if (pages.length < pageCount) return [];
+        const changes = pages.flatMap((page) => page.changes);
+        const cueChanges = pages.flatMap((page) => page.cueChanges);
+        return { id, projectId, collection, savedAt, parentId, changes, cueChanges };
+      },
+    );
     this.nextQueueIndex = (firstPages.at(-1)?.queueIndex ?? -1) + 1;
     this.store.setState({ edits });
   }
@@ -62,7 +71,8 @@ export class EditQueue {
       listPageKeys(edit.id, pageCount).map((key, pageIndex) => {
         const start = pageIndex * CHANGES_PER_PAGE;
         const changes = edit.changes.slice(start, start + CHANGES_PER_PAGE);
-        return [key, { ...edit, changes, queueIndex, pageCount } satisfies EditPage];
+        const cueChanges = edit.cueChanges.slice(start, start + CHANGES_PER_PAGE);
+        return [key, { ...edit, changes, cueChanges, queueIndex, pageCount } satisfies EditPage];
       }),
     );
     this.store.setState(({ edits }) => ({ edits: [...edits, edit] }));

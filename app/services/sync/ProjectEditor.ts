@@ -6,17 +6,13 @@ import type {
 } from '../../../core/sync/collections.ts';
 import { diffRows, indexById, patchRows } from '../../../core/sync/edits.ts';
 import { SerialExecutor } from '../SerialExecutor.ts';
+import { predictCueChanges } from './cuePrediction.ts';
 import type { ProjectContent } from './projectContent.ts';
 import type { ProjectSync } from './ProjectSync.ts';
 import { findRowsById } from './sortedRows.ts';
 import type { SyncDependencies } from './syncDependencies.ts';
-import {
-  revertStep,
-  UndoHistory,
-  type UndoDirection,
-  type UndoScope,
-  type UndoStep,
-} from './UndoHistory.ts';
+import { UndoHistory, type UndoDirection, type UndoScope } from './UndoHistory.ts';
+import { restoreCues, revertStep, type UndoStep } from './undoSteps.ts';
 
 /** Turns editing operations into queued edits that can be undone. */
 export class ProjectEditor {
@@ -41,7 +37,9 @@ export class ProjectEditor {
     baseRow?: SyncedRow<Name>,
   ): Promise<void> {
     return this.executor.run(async () => {
-      const step = await this.queueChanges(collection, buildChanges(this.getContent()), baseRow);
+      const step = await this.queueChanges(collection, buildChanges(this.getContent()), {
+        baseRow,
+      });
       if (step) this.undoHistory.recordEdit(collection, step);
     });
   }
@@ -54,8 +52,14 @@ export class ProjectEditor {
       const changes = revertStep(this.getContent().rows[scope.collection], step);
       if (!changes) return false;
       const inverseStep = await this.queueChanges(scope.collection, changes);
-      if (inverseStep)
-        this.undoHistory.pushStep(scope, direction === 'undo' ? 'redo' : 'undo', inverseStep);
+      if (!inverseStep) return true;
+
+      const cueChanges = restoreCues(step, inverseStep);
+      if (cueChanges) {
+        await this.queueChanges('cues', cueChanges, { parentId: inverseStep.editId });
+        inverseStep.cues = { ...inverseStep.cues, nextRows: step.cues.previousRows };
+      }
+      this.undoHistory.pushStep(scope, direction === 'undo' ? 'redo' : 'undo', inverseStep);
       return true;
     });
   }
@@ -70,31 +74,34 @@ export class ProjectEditor {
   private async queueChanges<Name extends EditableCollectionName>(
     collection: Name,
     rowChanges: RowChanges<RowByCollection[Name]>,
-    baseRow?: SyncedRow<Name>,
+    { baseRow, parentId }: { baseRow?: SyncedRow<Name>; parentId?: string } = {},
   ): Promise<UndoStep | null> {
+    const content = this.getContent();
     const ids = [...rowChanges.savedRows.map((row) => row.id), ...rowChanges.deletedIds];
-    const currentRows = findRowsById<SyncedRow<Name>>(this.getContent().rows[collection], ids);
+    const currentRows = findRowsById<SyncedRow<Name>>(content.rows[collection], ids);
     const changes = diffRows(
       indexById(baseRow ? [...currentRows, baseRow] : currentRows),
       rowChanges,
     );
     if (changes.length === 0) return null;
 
-    const { createId, clock } = this.dependencies;
-    const { projectId } = this.projectSync;
+    const changedIds = changes.map((change) => change.id);
+    const previousRows = findRowsById(currentRows, changedIds);
+    const nextRows = patchRows<RowByCollection[Name]>(indexById(previousRows), changes).savedRows;
+    const editId = this.dependencies.createId();
+    const cues = predictCueChanges(content, editId, { previousRows, nextRows });
+
     await this.projectSync.addEdit({
-      id: createId(),
-      savedAt: clock.getTimestamp(),
-      projectId,
+      id: editId,
+      savedAt: this.dependencies.clock.getTimestamp(),
+      projectId: this.projectSync.projectId,
       collection,
       changes,
+      cueChanges: cues.changes,
+      parentId,
     });
-
-    const previousRows = findRowsById(
-      currentRows,
-      changes.map((change) => change.id),
-    );
-    const nextRows = patchRows<RowByCollection[Name]>(indexById(previousRows), changes).savedRows;
-    return previousRows.length + nextRows.length > 0 ? { previousRows, nextRows } : null;
+    return previousRows.length + nextRows.length > 0
+      ? { editId, previousRows, nextRows, cues }
+      : null;
   }
 }

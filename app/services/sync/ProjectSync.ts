@@ -1,11 +1,12 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
-import { REQUEST_TIMEOUT_MS } from '../api/apiClient.ts';
-import { hasErrorCode, isPermanentRejection } from '../api/ApiError.ts';
+import { hasErrorCode } from '../api/ApiError.ts';
+import type { Project } from '../api/schema.ts';
 import { SerialExecutor } from '../SerialExecutor.ts';
 import { applyChangePage } from './changePages.ts';
 import type { PendingEdit } from './EditQueue.ts';
-import { applyPendingEdit } from './optimisticEdits.ts';
+import { EditSender } from './EditSender.ts';
+import { applyPendingEdits } from './optimisticEdits.ts';
 import type { ProjectContent, Replica } from './projectContent.ts';
 import type { ReplicaCache } from './ReplicaCache.ts';
 import type { SyncDependencies } from './syncDependencies.ts';
@@ -19,16 +20,10 @@ interface ProjectState {
   error: unknown;
 }
 
-/** An edit of thousands of rows has megabytes, and must not time out on a slow connection. */
-const TIMEOUT_MS_PER_CHANGE = 100;
-
-/** After a conflict, the server's history has every text but those of rows that it never had. */
-function listUnrecordedChanges(
-  { rows }: Replica,
-  { collection, changes }: PendingEdit,
-): PendingEdit['changes'] {
-  const knownIds = new Set(rows[collection].map((row) => row.id));
-  return changes.filter(({ id, base }) => base !== null && !knownIds.has(id));
+/** Every edit changes `updatedAt`, which no open screen shows. It must not make them render. */
+function shareUnchangedParts(shownProject: Project | undefined, project: Project): Project {
+  if (!shownProject) return project;
+  return replaceEqualDeep(shownProject, { ...project, updatedAt: shownProject.updatedAt });
 }
 
 /** Keeps one project's local replica in sync with the server: sends edits, then fetches changes. */
@@ -40,20 +35,24 @@ export class ProjectSync {
   }));
   private replica: Replica | null = null;
   private isCacheLoaded = false;
-  /** These edits stay queued until the replica contains them, so that the screen never reverts. */
-  private readonly acceptedEditIds = new Set<string>();
+  private hasStorageFailed = false;
+  private readonly sender: EditSender;
   private readonly executor = new SerialExecutor();
 
   constructor(
     readonly projectId: string,
     private readonly cache: ReplicaCache,
     private readonly dependencies: SyncDependencies,
-  ) {}
+  ) {
+    this.sender = new EditSender(projectId, dependencies);
+  }
 
   /** Resolves once `edit` is durable, and only then shows it. */
   async addEdit(edit: PendingEdit): Promise<void> {
     await this.dependencies.queue.add(edit);
-    this.store.setState(({ content }) => ({ content: content && applyPendingEdit(content, edit) }));
+    this.store.setState(({ content }) => ({
+      content: content && { ...content, rows: applyPendingEdits(content.rows, [edit]) },
+    }));
   }
 
   /** Resolves once every edit added before the call has been accepted or rejected. */
@@ -61,7 +60,7 @@ export class ProjectSync {
     return this.executor.run(async () => {
       try {
         await this.loadCache();
-        await this.sendEdits();
+        await this.sender.sendEdits(this.replica);
         await this.fetchChanges();
       } catch (error) {
         if (hasErrorCode(error, 'project_not_found')) await this.removeProject();
@@ -77,8 +76,10 @@ export class ProjectSync {
       if (!this.replica) return;
       const params = { projectId: this.projectId };
       const project = await this.dependencies.api.get('/projects/{projectId}', { params });
-      this.replica = { ...this.replica, project: replaceEqualDeep(this.replica.project, project) };
-      this.publishContent(this.replica);
+      this.replica = { ...this.replica, project };
+      this.store.setState(({ content }) => ({
+        content: content && { ...content, project: shareUnchangedParts(content.project, project) },
+      }));
     });
   }
 
@@ -99,8 +100,10 @@ export class ProjectSync {
   }
 
   private publishContent({ project, rows, isComplete }: Replica): void {
-    const edits = this.dependencies.queue.listEdits(this.projectId);
-    const content = edits.reduce(applyPendingEdit, { project, rows });
+    const content = {
+      project: shareUnchangedParts(this.store.getState().content?.project, project),
+      rows: applyPendingEdits(rows, this.sender.listUnansweredEdits()),
+    };
     this.store.setState({ content, isComplete, error: null });
   }
 
@@ -116,60 +119,26 @@ export class ProjectSync {
     if (this.replica) this.publishContent(this.replica);
   }
 
-  private async sendEdits(): Promise<void> {
-    const { api, queue } = this.dependencies;
-    for (const edit of queue.listEdits(this.projectId)) {
-      if (this.acceptedEditIds.has(edit.id)) continue;
-      const { projectId, collection, ...body } = edit;
-      try {
-        await api.patch(`/projects/{projectId}/${collection}`, {
-          params: { projectId },
-          body: body as never,
-          timeoutMs: REQUEST_TIMEOUT_MS + body.changes.length * TIMEOUT_MS_PER_CHANGE,
-        });
-        this.acceptedEditIds.add(edit.id);
-      } catch (error) {
-        await this.handleSendError(edit, error);
-      }
-    }
-  }
-
-  /** Drops an edit that the server has refused, so that it cannot block the queue. */
-  private async handleSendError(edit: PendingEdit, error: unknown): Promise<void> {
-    if (!isPermanentRejection(error) || error.code === 'project_not_found') throw error;
-    const { queue, undeliveredTexts, emitEvent } = this.dependencies;
-    if (this.replica) {
-      const changes =
-        error.status === 409 ? listUnrecordedChanges(this.replica, edit) : edit.changes;
-      await undeliveredTexts.addEdits(this.replica, [{ ...edit, changes }]);
-    }
-    emitEvent({ kind: 'editRejected', projectId: this.projectId, error });
-    await queue.remove([edit]);
-    if (this.replica) this.publishContent(this.replica);
-  }
-
   private async fetchChanges(): Promise<void> {
-    const { queue } = this.dependencies;
     const replica = await this.fetchLatestReplica(this.replica);
-    const acceptedEdits = queue
-      .listEdits(this.projectId)
-      .filter(({ id }) => this.acceptedEditIds.has(id));
-    if (!replica || (replica === this.replica && acceptedEdits.length === 0)) return;
-
-    if (await this.saveReplica(replica)) {
-      await queue.remove(acceptedEdits);
-      this.acceptedEditIds.clear();
-    }
-    this.publishContent(replica);
+    if (!replica || (replica === this.replica && !this.sender.hasAnsweredEdits())) return;
+    await this.replaceReplica(replica);
+    if (!this.hasStorageFailed) await this.sender.removeAnsweredEdits();
   }
 
-  /** Returns false if the device's storage is full. The project then stays readable in memory. */
-  private saveReplica(replica: Replica): Promise<boolean> {
+  /** If the device's storage is full, the user is told once and the project stays in memory. */
+  private async replaceReplica(replica: Replica): Promise<void> {
     this.replica = replica;
-    return this.cache.save(replica).then(
-      () => true,
-      () => false,
-    );
+    this.publishContent(replica);
+    try {
+      await this.cache.save(replica);
+      this.hasStorageFailed = false;
+    } catch (error) {
+      const { projectId, hasStorageFailed } = this;
+      this.hasStorageFailed = true;
+      if (!hasStorageFailed)
+        this.dependencies.emitEvent({ kind: 'storageFailed', projectId, error });
+    }
   }
 
   /** Only a first download is shown page by page: one atomic edit can span several pages. */
@@ -188,10 +157,7 @@ export class ProjectSync {
     const notices = replica?.isComplete ? page.conflicts : [];
     for (const notice of notices) emitEvent({ kind: 'conflict', projectId, notice });
     const nextReplica = applyChangePage(replica, page, page.project);
-    if (!nextReplica.isComplete) {
-      this.publishContent(nextReplica);
-      await this.saveReplica(nextReplica);
-    }
+    if (!nextReplica.isComplete) await this.replaceReplica(nextReplica);
     return page.hasMore ? this.fetchLatestReplica(nextReplica) : nextReplica;
   }
 
@@ -199,9 +165,9 @@ export class ProjectSync {
   private async removeProject(): Promise<void> {
     const { queue, undeliveredTexts, emitEvent } = this.dependencies;
     const { projectId, replica } = this;
-    const edits = queue.listEdits(projectId);
-    if (replica) await undeliveredTexts.addEdits(replica, edits);
-    await queue.remove(edits);
+    const unsentChanges = this.sender.listUnansweredEdits().flatMap((edit) => edit.changes);
+    if (replica) await undeliveredTexts.addChanges(replica, unsentChanges);
+    await queue.remove(queue.listEdits(projectId));
     await this.cache.clear();
     this.replica = null;
     this.store.setState({ content: null, isComplete: false });

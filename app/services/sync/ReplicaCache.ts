@@ -14,22 +14,32 @@ const MANIFEST_KEY = 'manifest';
 const FRAMES_PER_PAGE = 15_000;
 const PAGE_INDEX_DIGITS = 4;
 
-function formatPageIndex(frame: number): string {
-  return String(Math.floor(frame / FRAMES_PER_PAGE)).padStart(PAGE_INDEX_DIGITS, '0');
+function formatPageIndex(pageIndex: number): string {
+  return String(pageIndex).padStart(PAGE_INDEX_DIGITS, '0');
+}
+
+/** Returns each language's pages as a sparse array, by page index. */
+function groupRows(rows: readonly PageRow[]): Record<string, PageRow[][]> {
+  const pagesByLanguage: Record<string, PageRow[][]> = {};
+  for (const row of rows) {
+    const pages = (pagesByLanguage[row.language ?? ''] ??= []);
+    const page = (pages[Math.floor(getRowFrame(row) / FRAMES_PER_PAGE)] ??= []);
+    page.push(row);
+  }
+  return pagesByLanguage;
 }
 
 /** A page's key is COLLECTION/PAGE_INDEX/LANGUAGE. */
 function splitIntoPages(rows: ProjectRows): Pages {
-  const pages = new Map<string, PageRow[]>();
+  const pageByKey: Pages = new Map();
   for (const collection of COLLECTION_NAMES) {
-    for (const row of rows[collection] as readonly PageRow[]) {
-      const key = `${collection}/${formatPageIndex(getRowFrame(row))}/${row.language ?? ''}`;
-      const page = pages.get(key);
-      if (page) page.push(row);
-      else pages.set(key, [row]);
+    for (const [language, pages] of Object.entries(groupRows(rows[collection]))) {
+      pages.forEach((page, index) =>
+        pageByKey.set(`${collection}/${formatPageIndex(index)}/${language}`, page),
+      );
     }
   }
-  return pages;
+  return pageByKey;
 }
 
 function joinPages(pages: Pages): ProjectRows {

@@ -30,11 +30,15 @@ export class UndeliveredTexts {
     this.store.setState({ texts: [...(await this.storage.readAll<UndeliveredText>()).values()] });
   }
 
-  /** Keeps the last text that `edits` give each row. */
-  async addEdits({ project, rows }: ProjectContent, edits: readonly PendingEdit[]): Promise<void> {
+  /** Keeps the last text that `changes` give each row. */
+  async addChanges(
+    { project, rows }: ProjectContent,
+    changes: PendingEdit['changes'],
+  ): Promise<void> {
+    if (changes.length === 0) return;
     const segmentById = indexById(rows.segments);
     const textByRowId = new Map<string, UndeliveredText>();
-    for (const change of edits.flatMap((edit) => edit.changes)) {
+    for (const change of changes) {
       const fields: TextFields = change.fields ?? {};
       const language = fields.language ?? segmentById.get(change.id)?.language ?? project.language;
       const text = fields.words

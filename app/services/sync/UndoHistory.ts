@@ -1,16 +1,6 @@
 import { createStore } from 'zustand/vanilla';
-import type { RowChanges } from '../../../core/model.ts';
-import type { EditableCollectionName, RowByCollection } from '../../../core/sync/collections.ts';
-import { getChangedFields, indexById } from '../../../core/sync/edits.ts';
-import { findRowsById } from './sortedRows.ts';
-
-type EditableRow = RowByCollection[EditableCollectionName];
-
-/** The rows that one edit touched, before and after it. */
-export interface UndoStep {
-  previousRows: readonly EditableRow[];
-  nextRows: readonly EditableRow[];
-}
+import type { EditableCollectionName } from '../../../core/sync/collections.ts';
+import type { UndoStep } from './undoSteps.ts';
 
 export type UndoDirection = 'undo' | 'redo';
 type UndoStacks = Record<UndoDirection, readonly UndoStep[]>;
@@ -23,39 +13,9 @@ export interface UndoScope {
 
 const MAX_STEP_COUNT = 100;
 const EMPTY_STACKS: UndoStacks = { undo: [], redo: [] };
-const SERVER_MAINTAINED_KEYS = ['isOutdated', 'userId', 'authorName', 'createdAt'];
 
 export function getUndoScopeKey({ collection, language = '' }: UndoScope): string {
   return `${collection}/${language}`;
-}
-
-/** Returns the changes that revert `step`, or null if someone has changed its rows since. */
-export function revertStep(
-  rows: readonly EditableRow[],
-  step: UndoStep,
-): RowChanges<EditableRow> | null {
-  const ids = [...step.previousRows, ...step.nextRows].map((row) => row.id);
-  const currentRows = indexById(findRowsById(rows, ids));
-  const isUnchanged = (row: EditableRow): boolean =>
-    Object.keys(getChangedFields(currentRows.get(row.id), row)).every((key) =>
-      SERVER_MAINTAINED_KEYS.includes(key),
-    );
-  if (currentRows.size !== step.nextRows.length || !step.nextRows.every(isUnchanged)) return null;
-
-  const previousRows = indexById(step.previousRows);
-  const nextRows = indexById(step.nextRows);
-  return {
-    // Only the fields that the step changed go back, so a mark that the server set since is kept.
-    savedRows: step.previousRows.map(
-      (row) =>
-        ({
-          ...row,
-          ...currentRows.get(row.id),
-          ...getChangedFields(nextRows.get(row.id), row),
-        }) as EditableRow,
-    ),
-    deletedIds: [...currentRows.keys()].filter((id) => !previousRows.has(id)),
-  };
 }
 
 export class UndoHistory {

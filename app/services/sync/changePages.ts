@@ -1,4 +1,3 @@
-import { replaceEqualDeep } from '@tanstack/react-query';
 import type { RowChanges } from '../../../core/model.ts';
 import {
   COLLECTION_NAMES,
@@ -24,8 +23,7 @@ export function applyChangePage(
     return changes ? [[collection, applyRowChanges<SortableRow>(rows[collection], changes)]] : [];
   });
   return {
-    // Unchanged parts, such as the timebase, keep their identity, so memoised rows do not render.
-    project: replaceEqualDeep(replica?.project, project),
+    project,
     rows: { ...rows, ...Object.fromEntries(changedEntries) },
     sequence: page.sequence,
     isComplete: replica?.isComplete || !page.hasMore,

@@ -1,84 +1,59 @@
-import type { Cue, Segment } from '../../../core/model.ts';
-import type {
-  EditableCollectionName,
-  RowByCollection,
-  SyncedRow,
+import {
+  EDITABLE_COLLECTION_NAMES,
+  type EditableCollectionName,
+  type ProjectRows,
 } from '../../../core/sync/collections.ts';
-import { deriveCueChanges } from '../../../core/sync/derived-cues.ts';
-import { indexById, isRestructuring, patchRows } from '../../../core/sync/edits.ts';
+import { getEditKind, indexById, patchRows, type RowChange } from '../../../core/sync/edits.ts';
+import { getNextVersion, type EditKind, type RowVersion } from '../../../core/sync/versions.ts';
 import type { PendingEdit } from './EditQueue.ts';
-import { getCueContext, type ProjectContent } from './projectContent.ts';
-import { applyRowChanges, findRowsById } from './sortedRows.ts';
+import { applyRowChanges, findRowsById, type SortableRow } from './sortedRows.ts';
 
-function findEditedRows<Name extends EditableCollectionName>(
-  { rows }: ProjectContent,
-  collection: Name,
-  edit: PendingEdit,
-): SyncedRow<Name>[] {
-  return findRowsById<SyncedRow<Name>>(
-    rows[collection],
-    edit.changes.map((change) => change.id),
-  );
+type VersionedRow = SortableRow & RowVersion;
+
+interface CollectionEdit {
+  id: string;
+  collection: EditableCollectionName;
+  kind: EditKind;
+  changes: readonly RowChange<SortableRow>[];
 }
 
-function applyChanges<Name extends EditableCollectionName>(
-  content: ProjectContent,
-  edit: PendingEdit<Name>,
-): ProjectContent {
-  const { id: revision, collection, changes } = edit;
-  const currentRows = indexById(findEditedRows(content, collection, edit));
-  const { savedRows, deletedIds } = patchRows<RowByCollection[Name]>(currentRows, changes);
-  const version = isRestructuring(changes)
-    ? { revision, structureRevision: revision }
-    : { revision };
-  const rows = applyRowChanges<SyncedRow<Name>>(content.rows[collection], {
-    savedRows: savedRows.map((row) => ({ ...row, ...version }) as SyncedRow<Name>),
-    deletedIds,
+function applyEdits(
+  rows: readonly VersionedRow[],
+  edits: readonly CollectionEdit[],
+): readonly VersionedRow[] {
+  const ids = edits.flatMap((edit) => edit.changes.map((change) => change.id));
+  if (ids.length === 0) return rows;
+
+  const rowById = indexById(findRowsById(rows, ids));
+  for (const edit of edits) {
+    for (const change of edit.changes) {
+      const version = getNextVersion(rowById.get(change.id), change.fields, edit);
+      const row = patchRows<SortableRow>(rowById, [change]).savedRows.at(0);
+      if (row) rowById.set(row.id, { ...row, ...version });
+      else rowById.delete(change.id);
+    }
+  }
+  const deletedIds = ids.filter((id) => !rowById.has(id));
+  return applyRowChanges(rows, { savedRows: [...rowById.values()], deletedIds });
+}
+
+/**
+ * Returns `rows` as they will be once the server has accepted `pendingEdits`. Each collection is
+ * copied at most once, however many edits there are.
+ */
+export function applyPendingEdits(
+  rows: ProjectRows,
+  pendingEdits: readonly PendingEdit[],
+): ProjectRows {
+  const edits = pendingEdits.flatMap(
+    ({ id, collection, changes, cueChanges }): CollectionEdit[] => [
+      { id, collection, kind: getEditKind(changes), changes },
+      { id, collection: 'cues', kind: 'automatic', changes: cueChanges },
+    ],
+  );
+  const editedEntries = EDITABLE_COLLECTION_NAMES.map((collection) => {
+    const collectionEdits = edits.filter((edit) => edit.collection === collection);
+    return [collection, applyEdits(rows[collection], collectionEdits)];
   });
-  return { ...content, rows: { ...content.rows, [collection]: rows } };
-}
-
-function applyDerivedCues(
-  content: ProjectContent,
-  editId: string,
-  transition: { previousRows: Segment[]; nextRows: Segment[] },
-): ProjectContent {
-  const language = (transition.previousRows.at(0) ?? transition.nextRows.at(0))?.language;
-  if (language === undefined) return content;
-
-  const { project, rows } = content;
-  const cues = rows.cues.filter((cue) => cue.language === language);
-  const changes = deriveCueChanges(
-    editId,
-    transition,
-    cues,
-    getCueContext(project, rows, language),
-  );
-  const previousCues = indexById(
-    findRowsById(
-      cues,
-      changes.savedRows.map((cue) => cue.id),
-    ),
-  );
-  // As on the server, a cue gets a new revision only if its text changes.
-  const addVersion = (cue: Cue): SyncedRow<'cues'> => {
-    const previous = previousCues.get(cue.id);
-    const revision = previous?.text === cue.text ? previous.revision : editId;
-    return { ...cue, revision, structureRevision: previous?.structureRevision ?? editId };
-  };
-  const savedRows = changes.savedRows.map(addVersion);
-  return {
-    project,
-    rows: { ...rows, cues: applyRowChanges(rows.cues, { ...changes, savedRows }) },
-  };
-}
-
-/** Returns `content` as it will be once the server has accepted `edit`. */
-export function applyPendingEdit(content: ProjectContent, edit: PendingEdit): ProjectContent {
-  const editedContent = applyChanges(content, edit);
-  if (edit.collection !== 'segments') return editedContent;
-  return applyDerivedCues(editedContent, edit.id, {
-    previousRows: findEditedRows(content, 'segments', edit),
-    nextRows: findEditedRows(editedContent, 'segments', edit),
-  });
+  return { ...rows, ...Object.fromEntries(editedEntries) };
 }

@@ -1,5 +1,4 @@
 import type { RowChanges } from '../../../core/model.ts';
-import { indexById } from '../../../core/sync/edits.ts';
 
 export interface SortableRow {
   id: string;
@@ -30,19 +29,17 @@ export function applyRowChanges<Row extends SortableRow>(
 ): readonly Row[] {
   if (savedRows.length === 0 && deletedIds.length === 0) return rows;
 
-  const unplacedRows = indexById(savedRows);
-  const deletedIdSet = new Set(deletedIds);
-  const nextRows: Row[] = [];
-  for (const row of rows) {
-    if (!deletedIdSet.has(row.id)) nextRows.push(unplacedRows.get(row.id) ?? row);
-    unplacedRows.delete(row.id);
+  const changedIds = new Set([...savedRows.map((row) => row.id), ...deletedIds]);
+  const keptRows = rows.filter((row) => !changedIds.has(row.id));
+  const mergedRows: Row[] = [];
+  let keptIndex = 0;
+  for (const savedRow of [...savedRows].sort(compareRows)) {
+    while (keptIndex < keptRows.length && compareRows(keptRows[keptIndex], savedRow) < 0) {
+      mergedRows.push(keptRows[keptIndex++]);
+    }
+    mergedRows.push(savedRow);
   }
-  for (const row of unplacedRows.values()) nextRows.push(row);
-
-  const isSorted = nextRows.every(
-    (row, index) => index === 0 || compareRows(nextRows[index - 1], row) < 0,
-  );
-  return isSorted ? nextRows : nextRows.sort(compareRows);
+  return mergedRows.concat(keptRows.slice(keptIndex));
 }
 
 export function findRowsById<Row extends SortableRow>(

@@ -9,6 +9,7 @@ import type { UndeliveredTexts } from './UndeliveredTexts.ts';
 export type SyncEvent = { projectId: string } & (
   | { kind: 'conflict'; notice: ConflictNotice }
   | { kind: 'editRejected'; error: ApiError }
+  | { kind: 'storageFailed'; error: unknown }
   | { kind: 'projectRemoved'; projectTitle: string }
 );
 

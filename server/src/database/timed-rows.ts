@@ -8,6 +8,12 @@ export interface TimedRowFilter {
   ranges?: readonly FrameRange[];
 }
 
+/**
+ * Selects the segments or cues of project $1 whose id is in $2. No index can serve IS NOT DISTINCT
+ * FROM, so the plan uses the primary key even for a project that is newer than the statistics.
+ */
+export const ID_CONDITION = 'id = ANY($2) AND project_id IS NOT DISTINCT FROM $1';
+
 /** A cue can end before it starts, which PostgreSQL's ranges cannot. It counts as one frame. */
 const ROW_RANGE = 'int8range(start_frame, greatest(end_frame, start_frame::bigint + 1))';
 
@@ -15,7 +21,7 @@ function formatRange({ startFrame, endFrame }: FrameRange): string {
   return `[${startFrame},${Math.max(endFrame, startFrame + 1)})`;
 }
 
-/** Filters and sorts by time the segments or cues of project $1 that `selectSql` selects. */
+/** Filters and sorts by time the segments or cues that `selectSql` selects. */
 export function listTimedRows<Row>(
   database: Queryable,
   selectSql: string,
@@ -23,7 +29,7 @@ export function listTimedRows<Row>(
 ): Promise<Row[]> {
   // The comparisons with the outer bounds discard most rows before a range is built for them.
   return database.query(
-    `${selectSql} AND language = ANY($2) AND ($3::int8multirange IS NULL OR (
+    `${selectSql} WHERE project_id = $1 AND language = ANY($2) AND ($3::int8multirange IS NULL OR (
        end_frame > lower($3) AND start_frame < upper($3) AND ${ROW_RANGE} && $3))
      ORDER BY start_frame, end_frame, id`,
     [projectId, languages, ranges && `{${ranges.map(formatRange).join(',')}}`],

@@ -3,7 +3,6 @@ import { getSearchRanges } from '../../../core/cues/alignment.ts';
 import { retimeCuesToShotChanges } from '../../../core/cues/retiming.ts';
 import type { Cue, RowChanges, Segment } from '../../../core/model.ts';
 import { deriveCueChanges } from '../../../core/sync/derived-cues.ts';
-import { getSpan } from '../../../core/transcript/word-timing.ts';
 import type { Transaction } from '../database/database.ts';
 import type { ProjectRecord } from '../projects/project-record.ts';
 import { propagateChanges, type RowTransition } from '../sync/propagation.ts';
@@ -17,13 +16,13 @@ async function writeCueChanges(
   project: ProjectRecord,
   cues: readonly Cue[],
   changes: RowChanges<Cue>,
-  revision: string = randomUUID(),
+  editId: string = randomUUID(),
 ): Promise<void> {
   const changedIds = new Set([...changes.savedRows.map((cue) => cue.id), ...changes.deletedIds]);
   if (changedIds.size === 0) return;
-  await writeRows(transaction, project.id, 'cues', changes, { revision });
+  await writeRows(transaction, project.id, 'cues', changes, editId);
   await propagateChanges(transaction, project, 'cues', {
-    revision,
+    editId,
     previousRows: cues.filter((cue) => changedIds.has(cue.id)),
     nextRows: changes.savedRows,
   });
@@ -37,11 +36,13 @@ export async function updateCuesFromSegments(
 ): Promise<void> {
   const segments = [...transition.previousRows, ...transition.nextRows];
   const [{ language }] = segments;
-  const context = await loadCueContext(transaction, project, language);
-  const searchRange = getSpan(getSearchRanges(segments, context.frameRate));
-  const cues = await listCues(transaction, project.id, language, [searchRange]);
-  const changes = deriveCueChanges(transition.revision, transition, cues, context);
-  await writeCueChanges(transaction, project, cues, changes, transition.revision);
+  const searchRanges = getSearchRanges(segments, project.timebase.frameRate);
+  const [context, cues] = await Promise.all([
+    loadCueContext(transaction, project, language),
+    listCues(transaction, project.id, language, searchRanges),
+  ]);
+  const changes = deriveCueChanges(transition.editId, transition, cues, context);
+  await writeCueChanges(transaction, project, cues, changes, transition.editId);
 }
 
 /** Saves the detected cuts and snaps to them the cues that nobody has retimed. */

@@ -1,11 +1,13 @@
 import type { Cue, FrameRange, LanguageStyle } from '../../../core/model.ts';
 import type { Queryable } from '../database/database.ts';
-import { listTimedRows, type TimedRowFilter } from '../database/timed-rows.ts';
+import { ID_CONDITION, listTimedRows, type TimedRowFilter } from '../database/timed-rows.ts';
+import type { SerializedJson } from '../http/serialized-json.ts';
+import { serializeVersionedRows } from '../sync/queries.ts';
 import type { RowStore } from '../sync/row-store.ts';
 
 const SELECT_CUES = `
   SELECT id, language, start_frame, end_frame, text, is_text_edited, is_timing_edited, is_outdated
-  FROM subtitle_cues WHERE project_id = $1`;
+  FROM subtitle_cues`;
 
 export function listFilteredCues(database: Queryable, filter: TimedRowFilter): Promise<Cue[]> {
   return listTimedRows(database, SELECT_CUES, filter);
@@ -21,9 +23,25 @@ export function listCues(
   return listFilteredCues(database, { projectId, languages: [language], ranges });
 }
 
+export function serializeCues(
+  database: Queryable,
+  projectId: string,
+  language: string,
+): Promise<SerializedJson> {
+  return serializeVersionedRows(
+    database,
+    `SELECT id, project_id AS "projectId", language, start_frame AS "startFrame",
+            end_frame AS "endFrame", text, is_text_edited AS "isTextEdited",
+            is_timing_edited AS "isTimingEdited", is_outdated AS "isOutdated",
+            row_number() OVER (ORDER BY start_frame, end_frame, id) - 1 AS index
+     FROM subtitle_cues WHERE project_id = $1 AND language = $2`,
+    { projectId, language, collection: 'cues' },
+  );
+}
+
 export const cueStore: RowStore<Cue> = {
   findRows: (database, projectId, ids) =>
-    database.query(`${SELECT_CUES} AND id = ANY($2)`, [projectId, ids]),
+    database.query(`${SELECT_CUES} WHERE ${ID_CONDITION}`, [projectId, ids]),
 
   saveRows: (transaction, projectId, rows) =>
     transaction.queryPrepared(
@@ -40,10 +58,7 @@ export const cueStore: RowStore<Cue> = {
     ),
 
   deleteRows: (transaction, projectId, ids) =>
-    transaction.query('DELETE FROM subtitle_cues WHERE project_id = $1 AND id = ANY($2)', [
-      projectId,
-      ids,
-    ]),
+    transaction.query(`DELETE FROM subtitle_cues WHERE ${ID_CONDITION}`, [projectId, ids]),
 
   summarizeRow: ({ language, startFrame, endFrame, text }) => ({
     language,

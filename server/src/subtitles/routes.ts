@@ -2,12 +2,12 @@ import { z } from 'zod';
 import { MAX_SUBTITLE_FILE_SIZE_BYTES } from '../../../core/limits.ts';
 import { languageSchema, projectParamsSchema } from '../http/common-schemas.ts';
 import { binaryBodySchema, defineRoute, type Route } from '../http/route.ts';
+import { serializeObject } from '../http/serialized-json.ts';
 import { assertProjectStatus, authorizeProject } from '../projects/access.ts';
 import { assertProjectLanguage } from '../projects/languages.ts';
-import { listVersionedRows } from '../sync/changes.ts';
 import { loadCueContext } from './cue-context.ts';
 import { parseSubtitleFile } from './file-import.ts';
-import { listCues } from './queries.ts';
+import { serializeCues } from './queries.ts';
 import { cueListSchema, parsedSubtitleFileSchema } from './schemas.ts';
 
 export const subtitleRoutes: Route[] = [
@@ -23,14 +23,8 @@ export const subtitleRoutes: Route[] = [
       const language = query.language ?? project.language;
       await assertProjectLanguage(database, project, language);
       const { style } = await loadCueContext(database, project, language);
-      const cues = await listVersionedRows(database, projectId, 'cues', (snapshot) =>
-        listCues(snapshot, projectId, language),
-      );
-      return {
-        projectId,
-        style: { ...style, id: language },
-        cues: cues.map((cue, index) => ({ projectId, index, ...cue })),
-      };
+      const cues = await serializeCues(database, projectId, language);
+      return serializeObject({ projectId, style: { ...style, id: language }, cues });
     },
   }),
   defineRoute({

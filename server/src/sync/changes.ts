@@ -1,40 +1,16 @@
-import {
-  type CollectionName,
-  type RowByCollection,
-  type SyncedRow,
-} from '../../../core/sync/collections.ts';
-import { indexById } from '../../../core/sync/edits.ts';
 import type { Session } from '../auth/sessions.ts';
-import type { Database, Queryable, Transaction } from '../database/database.ts';
+import type { Database, Transaction } from '../database/database.ts';
 import { serializeObject, type SerializedJson } from '../http/serialized-json.ts';
 import { authorizeProject } from '../projects/access.ts';
 import { findMemberSequence } from '../projects/queries.ts';
 import { serializeProject } from '../projects/serialization.ts';
-import { findRowStates, listChangedRows, listConflictNotices } from './queries.ts';
-import { attachVersion, serializeChangedRows } from './row-serialization.ts';
+import { listChangedRows, listConflictNotices } from './queries.ts';
+import { serializeChangedRows } from './row-serialization.ts';
 import type { ChangePage } from './schemas.ts';
 
 /** The first page is small, so that a project's first paragraphs appear quickly. */
 const FIRST_PAGE_ROW_COUNT = 100;
 const PAGE_ROW_COUNT = 1000;
-
-/** Returns the rows that `listRows` reads, each with the version that it has in the same snapshot. */
-export function listVersionedRows<Name extends CollectionName>(
-  database: Database,
-  projectId: string,
-  collection: Name,
-  listRows: (snapshot: Queryable) => Promise<RowByCollection[Name][]>,
-): Promise<SyncedRow<Name>[]> {
-  return database.readSnapshot(async (snapshot) => {
-    const rows = await listRows(snapshot);
-    const ids = rows.map((row) => row.id);
-    const stateById = indexById(await findRowStates(snapshot, projectId, collection, ids));
-    return rows.flatMap((row) => {
-      const state = stateById.get(row.id);
-      return state ? [attachVersion(row, state)] : [];
-    });
-  });
-}
 
 async function readChangePage(
   snapshot: Transaction,

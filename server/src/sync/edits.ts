@@ -1,24 +1,20 @@
-import type { Authorship, RowChanges } from '../../../core/model.ts';
-import type { EditableCollectionName, RowByCollection } from '../../../core/sync/collections.ts';
-import { indexById, isRestructuring, patchRows, type Edit } from '../../../core/sync/edits.ts';
+import type { Authorship } from '../../../core/model.ts';
+import type { EditableCollectionName } from '../../../core/sync/collections.ts';
+import { getEditKind, indexById, patchRows, type Edit } from '../../../core/sync/edits.ts';
 import type { Database, Transaction } from '../database/database.ts';
 import { ApiError } from '../http/api-error.ts';
 import { lockAuthorizedProject } from '../projects/access.ts';
 import type { MemberProject } from '../projects/project-record.ts';
 import { advanceSequence } from '../projects/queries.ts';
 import { runProjectTransaction } from '../projects/transaction-queue.ts';
-import { resolveConflicts, type EditOutcome } from './conflicts.ts';
+import { addsDuplicateSpeech } from '../transcripts/duplicate-speech.ts';
+import { resolveConflicts, type EditOutcome, type Resolution } from './conflicts.ts';
 import { validateEditedRows } from './edit-validation.ts';
 import { findLastRecordedRows, insertHistoryEntries } from './history-queries.ts';
 import { propagateChanges } from './propagation.ts';
-import {
-  findEditOutcome,
-  findRowStates,
-  insertConflictNotices,
-  insertEditOutcome,
-} from './queries.ts';
+import { findEditOutcome, insertConflictNotices, insertEditOutcome } from './queries.ts';
 import { ROW_STORES } from './row-stores.ts';
-import { writeRows } from './write-rows.ts';
+import { loadStoredRows, writeEdit, type StoredRows } from './write-rows.ts';
 
 interface EditRequest<Name extends EditableCollectionName> {
   project: MemberProject;
@@ -27,27 +23,31 @@ interface EditRequest<Name extends EditableCollectionName> {
   edit: Edit<Name>;
 }
 
-/** Returns the edit's rows as the user saved them, with the user as the author of new ones. */
-function buildEditedRows<Name extends EditableCollectionName>(
-  { userId, edit }: EditRequest<Name>,
-  baseRows: readonly RowByCollection[Name][],
-): RowChanges<RowByCollection[Name]> {
-  const { savedRows, deletedIds } = patchRows(indexById(baseRows), edit.changes);
+/** Makes the user the author of the rows that `edit` creates. */
+function addAuthorship<Name extends EditableCollectionName>(
+  edit: Edit<Name>,
+  userId: string,
+): Edit<Name> {
   const authorship: Partial<Authorship> = { userId, createdAt: edit.savedAt };
-  return { savedRows: savedRows.map((row) => ({ ...authorship, ...row })), deletedIds };
+  const changes = edit.changes.map(({ id, base, fields }) => ({
+    id,
+    base,
+    fields: fields && base === null ? { ...fields, ...authorship } : fields,
+  }));
+  return { ...edit, changes };
 }
 
 /** Keeps the texts of a rejected edit in the history, also those of rows that no longer exist. */
 async function recordRejectedEdit<Name extends EditableCollectionName>(
   transaction: Transaction,
-  request: EditRequest<Name>,
-  currentRows: readonly RowByCollection[Name][],
+  { project, userId, collection, edit }: EditRequest<Name>,
+  { rowById }: StoredRows<Name>,
 ): Promise<void> {
-  const { project, userId, collection, edit } = request;
+  const currentRows = [...rowById.values()];
   const store = ROW_STORES[collection];
   const ids = edit.changes.map((change) => change.id);
   const recordedRows = await findLastRecordedRows(transaction, project.id, collection, ids);
-  const { savedRows } = buildEditedRows(request, [...recordedRows, ...currentRows]);
+  const { savedRows } = patchRows(indexById([...recordedRows, ...currentRows]), edit.changes);
   const currentTexts = new Map(currentRows.map((row) => [row.id, store.summarizeRow?.(row).text]));
 
   const entries = savedRows.flatMap((value) => {
@@ -68,23 +68,21 @@ async function recordRejectedEdit<Name extends EditableCollectionName>(
 async function applyEdit<Name extends EditableCollectionName>(
   transaction: Transaction,
   request: EditRequest<Name>,
-  currentRows: RowByCollection[Name][],
+  storedRows: StoredRows<Name>,
 ): Promise<void> {
   const { project, userId, collection, edit } = request;
-  const changes = buildEditedRows(request, currentRows);
-  await validateEditedRows(transaction, request, currentRows, changes.savedRows);
-  await writeRows(transaction, project.id, collection, changes, {
-    revision: edit.id,
-    userEdit: {
-      savedBy: userId,
-      savedAt: edit.savedAt,
-      isRestructuring: isRestructuring(edit.changes),
-    },
+  const previousRows = [...storedRows.rowById.values()];
+  const nextRows = patchRows(storedRows.rowById, edit.changes).savedRows;
+  await validateEditedRows(transaction, request, previousRows, nextRows);
+  await writeEdit(transaction, storedRows, {
+    ...edit,
+    kind: getEditKind(edit.changes),
+    savedBy: userId,
   });
   await propagateChanges(transaction, project, collection, {
-    revision: edit.id,
-    previousRows: currentRows,
-    nextRows: changes.savedRows,
+    editId: edit.id,
+    previousRows,
+    nextRows,
   });
 }
 
@@ -111,16 +109,15 @@ async function processEdit<Name extends EditableCollectionName>(
 ): Promise<EditOutcome> {
   const { project, collection, edit } = request;
   const ids = edit.changes.map((change) => change.id);
-  const [currentRows, stateById] = await Promise.all([
-    ROW_STORES[collection].findRows(transaction, project.id, ids),
-    findRowStates(transaction, project.id, collection, ids).then(indexById),
-  ]);
-  // A deleted row still has a state.
-  const currentStates = currentRows.flatMap(({ id }) => stateById.get(id) ?? []);
+  const storedRows = await loadStoredRows(transaction, project.id, collection, ids);
+  const isDuplicate =
+    collection === 'segments' && (await addsDuplicateSpeech(transaction, project.id, edit.changes));
 
-  const { outcome, otherUserId } = resolveConflicts(edit, indexById(currentStates));
-  if (outcome === 'applied') await applyEdit(transaction, request, currentRows);
-  else await recordRejectedEdit(transaction, request, currentRows);
+  const { outcome, otherUserId }: Resolution = isDuplicate
+    ? { outcome: 'rows_changed' }
+    : resolveConflicts(edit, storedRows.stateById);
+  if (outcome === 'applied') await applyEdit(transaction, request, storedRows);
+  else await recordRejectedEdit(transaction, request, storedRows);
   if (otherUserId && otherUserId !== request.userId) {
     await notifyBothUsers(transaction, request, otherUserId, outcome);
   }
@@ -137,13 +134,14 @@ export async function submitEdit<Name extends EditableCollectionName>(
 ): Promise<void> {
   // A save time in the future would win every later conflict.
   const savedAt = new Date(Math.min(Date.parse(edit.savedAt), Date.now())).toISOString();
+  const authoredEdit = addAuthorship({ ...edit, savedAt }, userId);
   const action = collection === 'bookmarks' ? 'bookmark' : 'edit';
 
   const outcome = await runProjectTransaction(database, projectId, async (transaction) => {
     const project = await lockAuthorizedProject(transaction, userId, projectId, action);
     return (
       (await findEditOutcome(transaction, projectId, edit.id)) ??
-      processEdit(transaction, { project, userId, collection, edit: { ...edit, savedAt } })
+      processEdit(transaction, { project, userId, collection, edit: authoredEdit })
     );
   });
   if (outcome !== 'applied') {

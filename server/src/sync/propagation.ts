@@ -1,15 +1,14 @@
 import type { CollectionName, RowByCollection } from '../../../core/sync/collections.ts';
+import type { EditedRows } from '../../../core/sync/edits.ts';
 import type { Transaction } from '../database/database.ts';
 import type { ProjectRecord } from '../projects/project-record.ts';
 import { updateCuesFromSegments } from '../subtitles/automatic-cues.ts';
 import { markRestoredSentences } from '../translations/restored-sentences.ts';
 import { updateTranslatedCues, updateTranslatedSentences } from '../translations/source-edits.ts';
 
-/** The rows of one language that a change touched, before and after it. */
-export interface RowTransition<Row> {
-  revision: string;
-  previousRows: readonly Row[];
-  nextRows: readonly Row[];
+/** The rows of one language that an edit touched. */
+export interface RowTransition<Row> extends EditedRows<Row> {
+  editId: string;
 }
 
 type Propagator<Row> = (

@@ -1,5 +1,7 @@
-import type { CollectionName, RowVersion } from '../../../core/sync/collections.ts';
+import type { CollectionName } from '../../../core/sync/collections.ts';
+import type { RowVersion } from '../../../core/sync/versions.ts';
 import type { Queryable, Transaction } from '../database/database.ts';
+import { SerializedJson } from '../http/serialized-json.ts';
 import type { EditOutcome } from './conflicts.ts';
 import type { ConflictNotice } from './schemas.ts';
 
@@ -10,10 +12,10 @@ export interface ChangedRow extends RowVersion {
 }
 
 export interface RowState extends ChangedRow {
-  /** The last change by a user to the row's text, if there has been one. */
+  /** The edit of `textRevision`. Null if it was automatic. */
   textSavedBy: string | null;
   textSavedAt: string | null;
-  /** The last change by a user to its other fields, such as the speaker or the times. */
+  /** The last change by a user to the row's other fields, if there has been one. */
   detailsSavedBy: string | null;
   detailsSavedAt: string | null;
 }
@@ -28,12 +30,38 @@ export function findRowStates(
   // A plan prepared while the table is small would scan it once for every id.
   return database.query(
     `SELECT states.* FROM unnest($3::text[]) AS row_id, LATERAL (
-       SELECT collection, id, sequence, revision, structure_revision,
+       SELECT collection, id, sequence, text_revision, details_revision, structure_revision,
               text_saved_by, text_saved_at, details_saved_by, details_saved_at
        FROM row_states WHERE project_id = $1 AND collection = $2 AND id = row_id LIMIT 1
      ) AS states`,
     [projectId, collection, ids],
   );
+}
+
+/**
+ * Returns a JSON array of the rows that `selectSql` selects for project $1 and language $2, in time
+ * order and with their versions. PostgreSQL writes it, which saves parsing megabytes of words.
+ */
+export async function serializeVersionedRows(
+  database: Queryable,
+  selectSql: string,
+  {
+    projectId,
+    language,
+    collection,
+  }: { projectId: string; language: string; collection: CollectionName },
+): Promise<SerializedJson> {
+  const rows = await database.query<{ json: string }>(
+    `SELECT to_json(versioned_rows)::text AS json FROM (
+       SELECT * FROM (${selectSql}) AS timed_rows, LATERAL (
+         SELECT text_revision AS "textRevision", details_revision AS "detailsRevision",
+                structure_revision AS "structureRevision"
+         FROM row_states WHERE project_id = $1 AND collection = $3 AND id = timed_rows.id LIMIT 1
+       ) AS versions
+     ) AS versioned_rows ORDER BY "startFrame", "endFrame", id`,
+    [projectId, language, collection],
+  );
+  return new SerializedJson([Buffer.from(`[${rows.map(({ json }) => json).join()}]`)]);
 }
 
 export function listChangedRows(
@@ -43,8 +71,8 @@ export function listChangedRows(
   limit: number,
 ): Promise<ChangedRow[]> {
   return database.query(
-    `SELECT collection, id, sequence, revision, structure_revision FROM row_states
-     WHERE project_id = $1 AND sequence > $2 ORDER BY sequence LIMIT $3`,
+    `SELECT collection, id, sequence, text_revision, details_revision, structure_revision
+     FROM row_states WHERE project_id = $1 AND sequence > $2 ORDER BY sequence LIMIT $3`,
     [projectId, sinceSequence, limit],
   );
 }
@@ -56,14 +84,16 @@ export async function saveRowStates(
 ): Promise<void> {
   await transaction.queryPrepared(
     `INSERT INTO row_states
-       (project_id, collection, id, sequence, revision, structure_revision,
+       (project_id, collection, id, sequence, text_revision, details_revision, structure_revision,
         text_saved_by, text_saved_at, details_saved_by, details_saved_at)
      SELECT $1, * FROM json_to_recordset($2) AS states (
-       collection text, id text, sequence bigint, revision text, "structureRevision" text,
+       collection text, id text, sequence bigint,
+       "textRevision" text, "detailsRevision" text, "structureRevision" text,
        "textSavedBy" uuid, "textSavedAt" timestamptz,
        "detailsSavedBy" uuid, "detailsSavedAt" timestamptz)
      ON CONFLICT (project_id, collection, id) DO UPDATE SET
-       sequence = excluded.sequence, revision = excluded.revision,
+       sequence = excluded.sequence, text_revision = excluded.text_revision,
+       details_revision = excluded.details_revision,
        structure_revision = excluded.structure_revision,
        text_saved_by = excluded.text_saved_by, text_saved_at = excluded.text_saved_at,
        details_saved_by = excluded.details_saved_by, details_saved_at = excluded.details_saved_at`,

@@ -1,10 +1,7 @@
 import { LRUCache } from 'lru-cache';
-import {
-  COLLECTION_NAMES,
-  type CollectionName,
-  type RowVersion,
-} from '../../../core/sync/collections.ts';
+import { COLLECTION_NAMES, type CollectionName } from '../../../core/sync/collections.ts';
 import { indexById } from '../../../core/sync/edits.ts';
+import { getVersion } from '../../../core/sync/versions.ts';
 import type { Transaction } from '../database/database.ts';
 import {
   serializeArray,
@@ -27,8 +24,12 @@ const rowJsonCache = new LRUCache<string, SerializedJson>({
     chunks.reduce((size, chunk) => size + chunk.length, key.length),
 });
 
-function getCacheKey(projectId: string, { sequence, revision }: ChangedRow): string {
-  return `${projectId}/${sequence}/${revision}`;
+/** A database that is restored from a backup assigns its sequence numbers again. */
+function getCacheKey(
+  projectId: string,
+  { sequence, textRevision, detailsRevision }: ChangedRow,
+): string {
+  return `${projectId}/${sequence}/${textRevision}/${detailsRevision}`;
 }
 
 /** Returns the JSON of each existing row of `changes`, with its version, by row id. */
@@ -52,19 +53,11 @@ async function loadRowJson(
   for (const change of changes) {
     const row = rowById.get(change.id);
     if (!row) continue;
-    const json = serializeValue(attachVersion(row, change));
+    const json = serializeValue(Object.assign(row, getVersion(change)));
     rowJsonCache.set(getCacheKey(projectId, change), json);
     jsonById.set(change.id, json);
   }
   return jsonById;
-}
-
-export function attachVersion<Row>(
-  row: Row,
-  { revision, structureRevision }: RowVersion,
-): Row & RowVersion {
-  // V8 builds and serialises these objects about three times faster when the spread comes last.
-  return { revision, structureRevision, ...row };
 }
 
 /** Returns the `rows` field of a change page. */

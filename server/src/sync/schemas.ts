@@ -8,7 +8,7 @@ import { ROW_SCHEMAS } from './row-schemas.ts';
 const MAX_HISTORY_PAGE_SIZE = 1000;
 
 export const rowVersionSchema = z
-  .object({ revision: z.string(), structureRevision: z.string() })
+  .object({ textRevision: z.string(), detailsRevision: z.string(), structureRevision: z.string() })
   .meta({ id: 'RowVersion' });
 
 export function createEditSchema(fieldsSchema: z.ZodObject): z.ZodType<Edit> {

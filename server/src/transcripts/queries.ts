@@ -1,13 +1,15 @@
 import type { FrameRange, Segment } from '../../../core/model.ts';
 import { joinWords } from '../../../core/word-joining.ts';
 import type { Queryable } from '../database/database.ts';
-import { listTimedRows, type TimedRowFilter } from '../database/timed-rows.ts';
+import { ID_CONDITION, listTimedRows, type TimedRowFilter } from '../database/timed-rows.ts';
+import type { SerializedJson } from '../http/serialized-json.ts';
+import { serializeVersionedRows } from '../sync/queries.ts';
 import type { RowStore } from '../sync/row-store.ts';
 import { buildSearchVector } from './search-tokens.ts';
 
 const SELECT_SEGMENTS = `
   SELECT id, language, speaker, start_frame, end_frame, words, source_text, is_outdated
-  FROM segments WHERE project_id = $1`;
+  FROM segments`;
 
 export function listFilteredSegments(
   database: Queryable,
@@ -26,6 +28,20 @@ export function listSegments(
   return listFilteredSegments(database, { projectId, languages: [language], ranges });
 }
 
+export function serializeSegments(
+  database: Queryable,
+  projectId: string,
+  language: string,
+): Promise<SerializedJson> {
+  return serializeVersionedRows(
+    database,
+    `SELECT id, project_id AS "projectId", language, speaker, start_frame AS "startFrame",
+            end_frame AS "endFrame", words, source_text AS "sourceText", is_outdated AS "isOutdated"
+     FROM segments WHERE project_id = $1 AND language = $2`,
+    { projectId, language, collection: 'segments' },
+  );
+}
+
 export async function hasSegments(database: Queryable, projectId: string): Promise<boolean> {
   const sql = 'SELECT id FROM segments WHERE project_id = $1 LIMIT 1';
   return (await database.query(sql, [projectId])).length > 0;
@@ -33,7 +49,7 @@ export async function hasSegments(database: Queryable, projectId: string): Promi
 
 export const segmentStore: RowStore<Segment> = {
   findRows: (database, projectId, ids) =>
-    database.query(`${SELECT_SEGMENTS} AND id = ANY($2)`, [projectId, ids]),
+    database.query(`${SELECT_SEGMENTS} WHERE ${ID_CONDITION}`, [projectId, ids]),
 
   saveRows: (transaction, projectId, rows) =>
     transaction.queryPrepared(
@@ -56,10 +72,7 @@ export const segmentStore: RowStore<Segment> = {
     ),
 
   deleteRows: (transaction, projectId, ids) =>
-    transaction.query('DELETE FROM segments WHERE project_id = $1 AND id = ANY($2)', [
-      projectId,
-      ids,
-    ]),
+    transaction.query(`DELETE FROM segments WHERE ${ID_CONDITION}`, [projectId, ids]),
 
   summarizeRow: ({ language, startFrame, endFrame, words }) => ({
     language,

@@ -2,11 +2,11 @@ import { z } from 'zod';
 import { MAX_TITLE_LENGTH } from '../../../core/limits.ts';
 import { languageSchema, projectParamsSchema, textSchema } from '../http/common-schemas.ts';
 import { defineRoute, type Route } from '../http/route.ts';
+import { serializeObject } from '../http/serialized-json.ts';
 import { authorizeProject } from '../projects/access.ts';
-import { listVersionedRows } from '../sync/changes.ts';
 import { ROW_SCHEMAS } from '../sync/row-schemas.ts';
 import { rowVersionSchema } from '../sync/schemas.ts';
-import { listSegments } from './queries.ts';
+import { serializeSegments } from './queries.ts';
 import { searchTranscripts, transcriptMatchSchema } from './search.ts';
 
 export const transcriptRoutes: Route[] = [
@@ -23,10 +23,8 @@ export const transcriptRoutes: Route[] = [
     }),
     async handle({ session, params: { projectId }, query }, { database }) {
       const project = await authorizeProject(database, session.userId, projectId, 'read');
-      const segments = await listVersionedRows(database, projectId, 'segments', (snapshot) =>
-        listSegments(snapshot, projectId, query.language ?? project.language),
-      );
-      return { segments: segments.map((segment) => ({ ...segment, projectId })) };
+      const language = query.language ?? project.language;
+      return serializeObject({ segments: await serializeSegments(database, projectId, language) });
     },
   }),
   defineRoute({

@@ -32,7 +32,7 @@ async function deleteBookmarkOf(author: TestUser, user: TestUser) {
   const revision = randomUUID();
   await sendChange(author, 'bookmarks', { fields: BOOKMARK }, revision).expect(204);
   return sendChange(user, 'bookmarks', {
-    base: { revision, structureRevision: revision },
+    base: { textRevision: revision, detailsRevision: revision, structureRevision: revision },
     fields: null,
   });
 }

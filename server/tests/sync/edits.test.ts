@@ -3,6 +3,7 @@ import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import type { RowChanges, Segment } from '../../../core/model.ts';
 import type { SyncedRow } from '../../../core/sync/collections.ts';
 import { diffRows, indexById } from '../../../core/sync/edits.ts';
+import { replaceWords } from '../../../core/transcript/paragraphs.ts';
 import type { HistoryEntry } from '../../src/sync/schemas.ts';
 import { createMember, createUser, type TestUser } from '../support/test-client.ts';
 import { getTestMediaPath } from '../support/test-media.ts';
@@ -46,6 +47,10 @@ function buildMerge(savedAt = EARLIER) {
   const [first, second] = segments;
   const merged = { ...first, endFrame: second.endFrame, words: [...first.words, ...second.words] };
   return buildEdit({ savedRows: [merged], deletedIds: [second.id] }, savedAt);
+}
+
+function buildRename(speaker: string, savedAt = EARLIER) {
+  return buildEdit({ savedRows: [{ ...segments[0], speaker }], deletedIds: [] }, savedAt);
 }
 
 function sendEdit(user: TestUser, edit: object) {
@@ -141,11 +146,31 @@ it('does not let a save time in the future win later conflicts', async () => {
 });
 
 it("keeps an earlier correction that arrives after a change of the paragraph's speaker", async () => {
-  const renamed = { ...segments[0], speaker: 'Proog' };
-  await sendEdit(editor, buildEdit({ savedRows: [renamed], deletedIds: [] }, LATER));
+  await sendEdit(editor, buildRename('Proog', LATER));
   await sendEdit(owner, buildCorrection('Attend', EARLIER));
   const [{ speaker, words }] = await listSegments();
   expect([speaker, words[0].text]).toEqual(['Proog', 'Attend']);
+});
+
+it('reports no conflict for a correction that missed only a change of speaker', async () => {
+  await sendEdit(editor, buildCorrection('Hark'));
+  segments = await listSegments();
+  await sendEdit(editor, buildRename('Proog'));
+  await sendEdit(owner, buildCorrection('Attend', LATER));
+  expect((await pollChanges(owner)).conflicts).toEqual([]);
+});
+
+it("gives a segment the range of the later save's words", async () => {
+  const shortened = replaceWords(segments[0], segments[0].words.slice(5));
+  await sendEdit(editor, buildEdit({ savedRows: [shortened], deletedIds: [] }));
+  await sendEdit(owner, buildCorrection('Attend', LATER));
+  expect((await listSegments())[0].startFrame).toBe(25);
+});
+
+it('returns 409 for an added paragraph whose speech is already in the transcript', async () => {
+  const copy = { ...segments[0], id: randomUUID() };
+  const response = await sendEdit(owner, buildEdit({ savedRows: [copy], deletedIds: [] }));
+  expect(response.status).toBe(409);
 });
 
 describe('a merge', () => {

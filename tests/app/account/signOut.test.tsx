@@ -17,6 +17,7 @@ async function renderWithPendingEdit() {
     ...buildRowCreation({ frame: 30, label: 'Good take' }),
     projectId,
     collection: 'bookmarks',
+    cueChanges: [],
   });
   device.setOnline(false);
   await renderScreen(user, 'Tabs', { screen: 'Account' }, device);

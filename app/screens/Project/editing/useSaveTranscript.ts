@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { countFrames } from '../../../../core/frames.ts';
 import type { RowChanges, Segment } from '../../../../core/model.ts';
 import type { SyncedRow } from '../../../../core/sync/collections.ts';
+import { getLanguageRows } from '../../../../core/sync/language-rows.ts';
 import type { Transcript } from '../../../../core/transcript/paragraphs.ts';
 import { useSaveChanges } from '../../../hooks/useProjectEditing.ts';
 
@@ -22,7 +23,7 @@ export function useSaveTranscript(language: string): SaveTranscript {
         ({ project, rows }) => {
           const { frameRate } = project.timebase;
           const frameCount = countFrames(project.durationSec, frameRate);
-          const segments = rows.segments.filter((segment) => segment.language === language);
+          const segments = getLanguageRows(rows.segments, language);
           return operation({ segments, language, frameRate, frameCount });
         },
         baseRow,

@@ -1,6 +1,6 @@
 import { createContext, useMemo, type ReactNode } from 'react';
 import type { SyncedRow } from '../../../../core/sync/collections.ts';
-import { useLanguageRows, useRows } from '../../../hooks/useOpenProject.ts';
+import { useLanguageRows } from '../../../hooks/useOpenProject.ts';
 import { useRequiredContext } from '../../../hooks/useRequiredContext.ts';
 import { useCueSeverities, type CueSeverities } from '../cues/useCueSeverities.ts';
 import { useEditorScope } from './editorScope.ts';
@@ -8,7 +8,7 @@ import { useCueSelection } from './useCueSelection.ts';
 
 interface TrackState {
   cues: readonly SyncedRow<'cues'>[];
-  /** In a translation, the cues of the transcript's language. Otherwise empty. */
+  /** The cues of the transcript's language. The same as `cues` unless a translation is open. */
   sourceCues: readonly SyncedRow<'cues'>[];
   severities: CueSeverities;
   /** -1 while no cue is selected. */
@@ -22,11 +22,7 @@ const TrackContext = createContext<TrackState | null>(null);
 export function TrackProvider({ children }: { children: ReactNode }): ReactNode {
   const { context, sourceLanguage } = useEditorScope();
   const cues = useLanguageRows('cues', context.language);
-  const allCues = useRows('cues');
-  const sourceCues = useMemo(
-    () => allCues.filter((cue) => cue.language === sourceLanguage),
-    [allCues, sourceLanguage],
-  );
+  const sourceCues = useLanguageRows('cues', sourceLanguage ?? context.language);
   const selectedIndex = useCueSelection(cues);
   const severities = useCueSeverities(cues, selectedIndex);
   const state = useMemo(

@@ -1,6 +1,7 @@
 import { containsFrame, findLastStartedIndex, hasOverlap } from '../../../../core/frames.ts';
 import type { Cue, FrameRange, Segment } from '../../../../core/model.ts';
 import type { ProjectRows } from '../../../../core/sync/collections.ts';
+import { getLanguageRows } from '../../../../core/sync/language-rows.ts';
 
 /** The cues and paragraphs of one language, each sorted by time. */
 export interface Track {
@@ -9,10 +10,7 @@ export interface Track {
 }
 
 export function selectTrack({ cues, segments }: ProjectRows, language: string): Track {
-  return {
-    cues: cues.filter((cue) => cue.language === language),
-    segments: segments.filter((segment) => segment.language === language),
-  };
+  return { cues: getLanguageRows(cues, language), segments: getLanguageRows(segments, language) };
 }
 
 export function findCueAtFrame(cues: readonly Cue[], frame: number): Cue | undefined {
