@@ -1,10 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties, withPodfile } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'app.cuefinch';
 const ICON_BACKGROUND_COLOR = '#FFF1E4';
-/** Android's default of 6 MB holds only one six-hour transcript. */
-const ASYNC_STORAGE_SIZE_MB = 1024;
 
 const sharingPlugin: [string, object] = [
   'expo-sharing',
@@ -45,11 +42,18 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './app/assets/images/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, googleServicesFile: GOOGLE_SERVICES_PLIST },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    googleServicesFile: GOOGLE_SERVICES_PLIST,
+    infoPlist: {
+      NSLocalNetworkUsageDescription: 'Cuefinch connects to your company’s server on this network.',
+    },
+  },
   android: {
     package: APPLICATION_ID,
     googleServicesFile: GOOGLE_SERVICES_JSON,
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './app/assets/images/adaptive-icon.png',
       backgroundColor: ICON_BACKGROUND_COLOR,
@@ -59,7 +63,7 @@ const config: ExpoConfig = {
     'expo-document-picker',
     'expo-font',
     'expo-image',
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     'expo-video',
     'expo-web-browser',
     [
@@ -85,28 +89,11 @@ const config: ExpoConfig = {
     ],
     sharingPlugin,
     ...crashlyticsPlugins,
+    './plugins/withAsyncStorageSize.ts',
+    './plugins/withBackupExclusion.ts',
+    './plugins/withFirebaseCocoaPods.ts',
+    './plugins/withUserCertificates.ts',
   ],
 };
 
-/** Static frameworks need this flag even in a build that leaves out Firebase's plugins. */
-function withFirebaseCocoaPods(expoConfig: ExpoConfig): ExpoConfig {
-  return withPodfile(expoConfig, (podfileConfig) => {
-    const flag = '$RNFirebaseDisableSPM = true';
-    const podfile = podfileConfig.modResults;
-    if (!podfile.contents.includes(flag)) podfile.contents = `${flag}\n${podfile.contents}`;
-    return podfileConfig;
-  });
-}
-
-function withAsyncStorageSize(expoConfig: ExpoConfig): ExpoConfig {
-  return withGradleProperties(expoConfig, (gradleConfig) => {
-    const key = 'AsyncStorage_db_size_in_MB';
-    gradleConfig.modResults = [
-      ...gradleConfig.modResults.filter((item) => item.type !== 'property' || item.key !== key),
-      { type: 'property', key, value: String(ASYNC_STORAGE_SIZE_MB) },
-    ];
-    return gradleConfig;
-  });
-}
-
-export default withAsyncStorageSize(withFirebaseCocoaPods(config));
+export default config;

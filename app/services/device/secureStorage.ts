@@ -6,8 +6,11 @@ export interface SecureStorage {
   removeItem(key: string): Promise<void>;
 }
 
+/** Keeps the session out of backups, from which another iPhone could restore it. */
+const WRITE_OPTIONS = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
+
 export const secureStorage: SecureStorage = {
   getItem: (key) => SecureStore.getItemAsync(key),
-  setItem: (key, value) => SecureStore.setItemAsync(key, value),
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, WRITE_OPTIONS),
   removeItem: (key) => SecureStore.deleteItemAsync(key),
 };
