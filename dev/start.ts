@@ -1,5 +1,5 @@
 /** `npm run dev`: starts the server's dev entry and, once it is ready, Expo. */
-import { fork, spawnSync, type ChildProcess } from 'node:child_process';
+import { fork, type ChildProcess } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 
@@ -8,16 +8,6 @@ const API_PORT = process.env.PORT ?? '4000';
 const EXPO_PORT = process.env.EXPO_PORT ?? '8081';
 
 const children: ChildProcess[] = [];
-
-function findMissingPrerequisite(): string | undefined {
-  if (!existsSync(resolve(SERVER_DIRECTORY, 'node_modules'))) {
-    return "The server's packages are not installed. Run: npm ci --prefix server";
-  }
-  if (spawnSync('ffmpeg', ['-version']).error) {
-    return 'FFmpeg is not installed, or ffmpeg is not on the PATH.';
-  }
-  return undefined;
-}
 
 function stopChildren(): void {
   for (const child of children) child.kill('SIGTERM');
@@ -47,9 +37,8 @@ function startServer(): ChildProcess {
   );
 }
 
-const missingPrerequisite = findMissingPrerequisite();
-if (missingPrerequisite) {
-  console.error(missingPrerequisite);
+if (!existsSync(resolve(SERVER_DIRECTORY, 'node_modules'))) {
+  console.error("The server's packages are not installed. Run: npm ci --prefix server");
   process.exit(1);
 }
 process.on('SIGINT', stopChildren).on('SIGTERM', stopChildren);
