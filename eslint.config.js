@@ -12,6 +12,12 @@ const iconBarrelImports = {
   message: 'Import lucide-react-native/icons/NAME; the barrel adds 2,200 modules to the bundle.',
 };
 
+const motiBarrelImports = {
+  regex: '^moti$',
+  message:
+    "Import moti/author; the barrel loads framer-motion and React Native's deprecated SafeAreaView.",
+};
+
 const inputOutputImports = {
   regex:
     '/services/|^(axios|expo-(file-system|secure-store|sharing|document-picker|image-picker)|@react-native-async-storage)',
@@ -51,10 +57,13 @@ module.exports = defineConfig(
       '@typescript-eslint/no-explicit-any': 'error',
     },
   },
-  restrictImports(['index.ts', 'app/**', 'premiere/src/**'], [devImports, iconBarrelImports]),
+  restrictImports(
+    ['index.ts', 'app/**', 'premiere/src/**'],
+    [devImports, iconBarrelImports, motiBarrelImports],
+  ),
   restrictImports(
     ['app/{screens,components,navigation}/**'],
-    [devImports, iconBarrelImports, inputOutputImports],
+    [devImports, iconBarrelImports, motiBarrelImports, inputOutputImports],
   ),
   restrictImports(['core/**'], [externalImports]),
 );

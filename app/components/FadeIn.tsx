@@ -1,6 +1,7 @@
-import { MotiView } from 'moti';
+import { useMotify } from 'moti/author';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 const DURATION_MS = 240;
 
@@ -12,14 +13,10 @@ export function FadeIn({
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
 }): ReactNode {
-  return (
-    <MotiView
-      from={{ opacity: 0, translateY: 12 }}
-      animate={{ opacity: 1, translateY: 0 }}
-      transition={{ type: 'timing', duration: DURATION_MS }}
-      style={style}
-    >
-      {children}
-    </MotiView>
-  );
+  const entrance = useMotify({
+    from: { opacity: 0, translateY: 12 },
+    animate: { opacity: 1, translateY: 0 },
+    transition: { type: 'timing', duration: DURATION_MS },
+  });
+  return <Animated.View style={[style, entrance.style]}>{children}</Animated.View>;
 }

@@ -1,7 +1,8 @@
-import { MotiView } from 'moti';
+import { useMotify } from 'moti/author';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { RADIUS, SPACING } from '../constants/layout.ts';
 import { createThemedStyles } from '../hooks/useTheme.ts';
 
@@ -15,20 +16,22 @@ export function Skeleton({
 }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const pulse = useMotify({
+    from: { opacity: 0.4 },
+    animate: { opacity: 1 },
+    transition: { type: 'timing', duration: 700, loop: true },
+  });
   return (
-    <MotiView
+    <Animated.View
       accessible
       role="progressbar"
       aria-label={t('common.loading')}
-      from={{ opacity: 0.4 }}
-      animate={{ opacity: 1 }}
-      transition={{ type: 'timing', duration: 700, loop: true }}
-      style={styles.list}
+      style={[styles.list, pulse.style]}
     >
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={[styles.row, { height: rowHeight }]} />
       ))}
-    </MotiView>
+    </Animated.View>
   );
 }
 

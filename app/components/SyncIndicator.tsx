@@ -1,8 +1,9 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { MotiView } from 'moti';
+import { useMotify } from 'moti/author';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { SPACING } from '../constants/layout.ts';
 import { usePendingEditCount } from '../hooks/useProjectEditing.ts';
 import { useColors } from '../hooks/useTheme.ts';
@@ -11,27 +12,32 @@ import { AppText } from './AppText.tsx';
 /** An edit that syncs promptly never shows the indicator. */
 const APPEARANCE_DELAY_MS = 800;
 
-/** Shows how many of the project's edits have not reached the server. */
-export function SyncIndicator({ projectId }: { projectId: string }): ReactNode {
+function PendingEditCount({ count }: { count: number }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const count = usePendingEditCount(projectId);
-  if (count === 0) return null;
+  const entrance = useMotify({
+    from: { opacity: 0 },
+    animate: { opacity: 1 },
+    delay: APPEARANCE_DELAY_MS,
+  });
   return (
-    <MotiView
+    <Animated.View
       accessible
       aria-label={t('sync.unsyncedEdits', { count })}
-      from={{ opacity: 0 }}
-      animate={{ opacity: 1 }}
-      delay={APPEARANCE_DELAY_MS}
-      style={styles.indicator}
+      style={[styles.indicator, entrance.style]}
     >
       <CloudUpload size={16} color={colors.secondaryText} />
       <AppText variant="captionStrong" color="secondaryText">
         {count}
       </AppText>
-    </MotiView>
+    </Animated.View>
   );
+}
+
+/** Shows how many of the project's edits have not reached the server. */
+export function SyncIndicator({ projectId }: { projectId: string }): ReactNode {
+  const count = usePendingEditCount(projectId);
+  return count > 0 ? <PendingEditCount count={count} /> : null;
 }
 
 const styles = StyleSheet.create({

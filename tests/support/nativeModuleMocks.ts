@@ -1,9 +1,6 @@
-import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
-Object.assign(globalThis, Reflect.get(globalThis, 'nodeGlobals'));
 setUpTests();
-configure({ asyncUtilTimeout: 30_000 });
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
