@@ -13,7 +13,7 @@ export function FadeIn({
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
 }): ReactNode {
-  const entrance = useMotify({
+  const entrance = useMotify<ViewStyle>({
     from: { opacity: 0, translateY: 12 },
     animate: { opacity: 1, translateY: 0 },
     transition: { type: 'timing', duration: DURATION_MS },

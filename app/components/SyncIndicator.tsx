@@ -2,7 +2,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useMotify } from 'moti/author';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { SPACING } from '../constants/layout.ts';
 import { usePendingEditCount } from '../hooks/useProjectEditing.ts';
@@ -15,7 +15,7 @@ const APPEARANCE_DELAY_MS = 800;
 function PendingEditCount({ count }: { count: number }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const entrance = useMotify({
+  const entrance = useMotify<ViewStyle>({
     from: { opacity: 0 },
     animate: { opacity: 1 },
     delay: APPEARANCE_DELAY_MS,
