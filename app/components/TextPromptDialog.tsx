@@ -63,7 +63,8 @@ export function TextPromptDialog({
       <TextField
         autoFocus
         {...field}
-        value={text}
+        // A portal renders one commit late. With `value`, each key would first restore the old text.
+        defaultValue={initialText}
         onChangeText={(nextText) => {
           setText(nextText);
           field.onChangeText?.(nextText);
