@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 export interface NetworkMonitor {
   /** Calls `listener` with the current state and on every change, until it is unsubscribed. */
@@ -9,6 +10,16 @@ export const networkMonitor: NetworkMonitor = {
   subscribe(listener) {
     // An on-premise server needs no internet, so NetInfo's request to a public host is turned off.
     NetInfo.configure({ reachabilityShouldRun: () => false });
-    return NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+    const unsubscribe = NetInfo.addEventListener(({ isConnected }) =>
+      listener(isConnected !== false),
+    );
+    // iOS does not report a change that happens while the app is in the background.
+    const appStateSubscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void NetInfo.refresh();
+    });
+    return () => {
+      appStateSubscription.remove();
+      unsubscribe();
+    };
   },
 };
