@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { Image } from 'expo-image';
 import { createContext } from 'react';
 import { createApiClient, type ApiClient } from '../services/api/apiClient.ts';
 import { MediaDownloader } from '../services/media/MediaDownloader.ts';
@@ -90,6 +91,7 @@ export async function loadAccountScope(
       await mediaDownloader.removeAllCopies();
       await device.files.deleteAllTemporaryFiles();
       await storage.clear();
+      await Image.clearDiskCache();
     },
   };
 }

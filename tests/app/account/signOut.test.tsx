@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { loadScope } from '../../support/accountScope.ts';
 import { createPasswordUser, PASSWORD } from '../../support/passwordUsers.ts';
 import { renderScreen } from '../../support/renderApp.tsx';
@@ -44,6 +45,14 @@ describe('signing out', () => {
     await pressButton('Sign out');
     await pressButton('Sign out anyway');
     await waitFor(async () => expect(await device.storage.getAllKeys()).toEqual([]));
+  });
+
+  it('deletes the cached thumbnails', async () => {
+    const clearDiskCache = jest.spyOn(Image, 'clearDiskCache');
+    await renderScreen(await server.createUser(), 'Tabs', { screen: 'Account' });
+    await pressButton('Sign out');
+    await pressButton('Yes, sign out');
+    await waitFor(() => expect(clearDiskCache).toHaveBeenCalled());
   });
 });
 
