@@ -57,6 +57,11 @@ export class TestServer {
     return this.callTestRoute('media', options);
   }
 
+  /** Makes a ready project one whose media phones cannot play, and whose proxy job has failed. */
+  failProxy(projectId: string): Promise<null> {
+    return this.callTestRoute('proxy-failure', { projectId });
+  }
+
   listMail(to: string): Promise<{ subject: string; text: string }[]> {
     return this.callTestRoute('mail', { to });
   }

@@ -38,6 +38,14 @@ server.router
     await insertActiveMember(database, body.projectId, body.userId, body.role);
     response.json(null);
   })
+  .post('/test/proxy-failure', async ({ body }, response) => {
+    await database.query(
+      `UPDATE projects SET has_proxy_failed = true, media_info = media_info || '{"formatName": "mxf"}'
+       WHERE id = $1`,
+      [body.projectId],
+    );
+    response.json(null);
+  })
   .post('/test/media', async ({ body }, response) => {
     response.json(await getTestMediaPath(body));
   })

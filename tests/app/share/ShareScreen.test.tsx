@@ -1,8 +1,9 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { navigationRef } from '../../../app/navigation/RootNavigator.tsx';
 import { renderScreen } from '../../support/renderApp.tsx';
 import { server } from '../../support/sharedServer.ts';
 import type { TestUser } from '../../support/TestServer.ts';
+import { chooseMenuItem, fillFields, pressButton } from '../../support/userActions.ts';
 
 let owner: TestUser;
 let viewer: TestUser;
@@ -19,13 +20,9 @@ async function renderShareScreen(user: TestUser) {
   await screen.findByText('People with access');
 }
 
-async function pressText(text: string) {
-  await userEvent.press(await screen.findByText(text));
-}
-
 async function submitInvitation(email: string) {
-  fireEvent.changeText(screen.getByLabelText('Email'), email);
-  await pressText('Send invitation');
+  await fillFields({ Email: email });
+  await pressButton('Send invitation');
 }
 
 async function listRoles({ api }: TestUser) {
@@ -56,27 +53,24 @@ describe('for the owner', () => {
   });
 
   it('asks before it discards a typed email', async () => {
-    fireEvent.changeText(screen.getByLabelText('Email'), 'client@example.test');
+    await fillFields({ Email: 'client@example.test' });
 
-    await userEvent.press(screen.getByLabelText('Back'));
+    await pressButton('Back');
 
     expect(await screen.findByText('Discard this invitation?')).toBeOnTheScreen();
   });
 
   it("changes a member's role", async () => {
-    await userEvent.press(screen.getByLabelText('Manage Jonas'));
-
-    await pressText('Make editor');
+    await chooseMenuItem('Manage Jonas', 'Make editor');
 
     await waitFor(async () => expect(await listRoles(viewer)).toEqual(['editor']));
   });
 
   it('revokes access after a confirmation', async () => {
-    await userEvent.press(screen.getByLabelText('Manage Jonas'));
-    await pressText('Revoke access');
+    await chooseMenuItem('Manage Jonas', 'Revoke access');
     await screen.findByText('Revoke access for Jonas?');
 
-    await pressText('Revoke access');
+    await pressButton('Revoke access');
 
     await waitFor(async () => expect(await listRoles(viewer)).toEqual([]));
   });
@@ -91,9 +85,9 @@ describe('for a viewer', () => {
   });
 
   it('leaves the project and returns to Projects', async () => {
-    await pressText('Leave project');
+    await pressButton('Leave project');
 
-    await pressText('Leave');
+    await pressButton('Leave');
 
     await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe('Projects'));
     expect(await listRoles(viewer)).toEqual([]);
