@@ -20,15 +20,15 @@ test('bought minutes appear in the credit and in the history', async () => {
 });
 
 test('Pro adds 120 minutes and lowers the rate', async () => {
-  await pressButton(page, 'Get Pro for $19.00 a month');
+  await pressButton(page, 'Get Pro');
   await pressButton(page, 'Approve payment');
 
   await expect(page.getByLabel('Credit: 135 min')).toBeVisible();
-  await expect(page.getByLabel('Your rate per minute: $0.15')).toBeVisible();
+  await expect(page.getByLabel('Rate per minute: $0.15')).toBeVisible();
 });
 
 test("a refused payment shows the store's message", async () => {
-  await pressButton(page, 'Get Pro for $19.00 a month');
+  await pressButton(page, 'Get Pro');
   await pressButton(page, 'Refuse payment');
 
   await expect(page.getByRole('alert')).toHaveText('Your card was declined.');

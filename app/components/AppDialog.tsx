@@ -22,8 +22,10 @@ export function AppDialog({ title, actions, onDismiss, children }: AppDialogProp
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
+  // The keyboard covers the bottom inset, which Paper already leaves free.
+  const marginBottom = Math.max(0, keyboardHeight - insets.bottom);
   const maxHeight =
-    useWindowDimensions().height - keyboardHeight - insets.top - insets.bottom - SPACING.xxl;
+    useWindowDimensions().height - marginBottom - insets.top - insets.bottom - SPACING.lg;
   return (
     <Portal>
       <Dialog
@@ -31,7 +33,7 @@ export function AppDialog({ title, actions, onDismiss, children }: AppDialogProp
         dismissable={onDismiss !== undefined}
         dismissableBackButton={onDismiss !== undefined}
         onDismiss={onDismiss}
-        style={[styles.dialog, { maxHeight, marginBottom: keyboardHeight }]}
+        style={[styles.dialog, { maxHeight, marginBottom }]}
       >
         <AppText role="heading" variant="title" style={styles.title}>
           {title}

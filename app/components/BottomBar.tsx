@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../constants/layout.ts';
+import { MAX_BAR_FONT_SCALE } from '../constants/typography.ts';
 import { createThemedStyles, useColors } from '../hooks/useTheme.ts';
 import { AppText } from './AppText.tsx';
 import { Touchable } from './Touchable.tsx';
@@ -52,7 +53,7 @@ export function BottomBarItem({
         variant="captionStrong"
         color={isTab ? tabLabelColor : 'text'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       >
         {label}
       </AppText>

@@ -11,6 +11,7 @@ const LABEL_STYLES = {
   primary: { variant: 'heading', color: 'onAccent' },
   secondary: { variant: 'heading', color: 'accentText' },
   text: { variant: 'bodyStrong', color: 'accentText' },
+  quiet: { variant: 'label', color: 'accentText' },
   destructive: { variant: 'bodyStrong', color: 'errorText' },
 } as const;
 
@@ -78,6 +79,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   text: {},
+  quiet: {},
   destructive: {},
   gradient: { borderRadius: RADIUS.button },
   content: {

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { ICON_SIZE, SPACING } from '../constants/layout.ts';
 import { useColors } from '../hooks/useTheme.ts';
@@ -45,6 +45,7 @@ export function ActionRow({
   return (
     <Touchable
       label={textProps.label}
+      accessibilityHint={textProps.description}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       style={styles.row}
@@ -60,12 +61,13 @@ interface SwitchRowProps extends RowTextProps {
   onValueChange: (value: boolean) => void;
 }
 
+/** The whole row toggles the switch, which is smaller than a touch target. */
 export function SwitchRow({ value, onValueChange, ...textProps }: SwitchRowProps): ReactNode {
   return (
-    <View style={styles.row}>
+    <Pressable accessible={false} onPress={() => onValueChange(!value)} style={styles.row}>
       <RowText {...textProps} />
       <Switch aria-label={textProps.label} value={value} onValueChange={onValueChange} />
-    </View>
+    </Pressable>
   );
 }
 

@@ -7,6 +7,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../constants/layout.ts';
 import { createThemedStyles } from '../hooks/useTheme.ts';
+import { BottomBar } from './BottomBar.tsx';
 import { OfflineBanner } from './OfflineBanner.tsx';
 import { ScreenHeader } from './ScreenHeader.tsx';
 
@@ -57,7 +58,11 @@ export function ScrollScreen({
       >
         {children}
       </KeyboardAwareScrollView>
-      {footer ? <View style={[styles.footer, bottomPadding]}>{footer}</View> : null}
+      {footer ? (
+        <BottomBar>
+          <View style={styles.footer}>{footer}</View>
+        </BottomBar>
+      ) : null}
     </Screen>
   );
 }
@@ -65,5 +70,5 @@ export function ScrollScreen({
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  footer: { flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
 }));

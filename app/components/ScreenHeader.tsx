@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../constants/layout.ts';
+import { MAX_BAR_FONT_SCALE } from '../constants/typography.ts';
 import { createThemedStyles } from '../hooks/useTheme.ts';
 import { AppText } from './AppText.tsx';
 import { IconButton } from './IconButton.tsx';
@@ -28,7 +29,13 @@ export function ScreenHeader({
         color="accent"
         onPress={navigation.goBack}
       />
-      <AppText role="heading" variant="heading" numberOfLines={1} style={styles.title}>
+      <AppText
+        role="heading"
+        variant="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {actions}
@@ -41,6 +48,8 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     padding: SPACING.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
     backgroundColor: colors.card,
   },
   title: { flex: 1, marginHorizontal: SPACING.xs },

@@ -1,10 +1,11 @@
 import { useMotify } from 'moti/author';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { RADIUS, SPACING } from '../constants/layout.ts';
 import { createThemedStyles } from '../hooks/useTheme.ts';
+import { Card } from './Card.tsx';
 
 /** Pulsing placeholders for cards that are loading. */
 export function Skeleton({
@@ -16,7 +17,7 @@ export function Skeleton({
 }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const pulse = useMotify({
+  const pulse = useMotify<ViewStyle>({
     from: { opacity: 0.4 },
     animate: { opacity: 1 },
     transition: { type: 'timing', duration: 700, loop: true },
@@ -29,7 +30,10 @@ export function Skeleton({
       style={[styles.list, pulse.style]}
     >
       {Array.from({ length: rowCount }, (_, index) => (
-        <View key={index} style={[styles.row, { height: rowHeight }]} />
+        <Card key={index} style={[styles.row, { height: rowHeight }]}>
+          <View style={[styles.line, styles.titleLine]} />
+          <View style={styles.line} />
+        </Card>
       ))}
     </Animated.View>
   );
@@ -37,5 +41,7 @@ export function Skeleton({
 
 const useStyles = createThemedStyles((colors) => ({
   list: { gap: SPACING.md },
-  row: { borderRadius: RADIUS.card, backgroundColor: colors.border },
+  row: { justifyContent: 'center', gap: SPACING.md },
+  line: { width: '40%', height: 10, borderRadius: RADIUS.pill, backgroundColor: colors.track },
+  titleLine: { width: '65%', height: 14 },
 }));

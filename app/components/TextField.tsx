@@ -59,7 +59,7 @@ export function TextField({
           }}
           style={[styles.input, inputProps.multiline && styles.multilineInput, style]}
         />
-        {trailing}
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
       {errorMessage ? (
         <AppText role="alert" variant="caption" color="errorText">
@@ -84,10 +84,10 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.input,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.inputBorder,
     backgroundColor: colors.card,
   },
-  focusedBox: { borderColor: colors.accent },
+  focusedBox: { borderColor: colors.accent, boxShadow: `0 0 0 3px ${colors.accentTint}` },
   invalidBox: { borderColor: colors.error },
   input: {
     flex: 1,
@@ -97,6 +97,7 @@ const useStyles = createThemedStyles((colors) => ({
     color: colors.text,
     ...NO_OUTLINE_STYLE,
   },
+  trailing: { marginHorizontal: -SPACING.sm },
   multilineInput: {
     minHeight: 96,
     maxHeight: 160,

@@ -5,6 +5,8 @@ export const LIGHT_COLORS = {
   landingGradient: ['#FFE3C9', '#FFFFFF', '#FFEDE2'] as readonly [string, string, string],
   card: '#FFFFFF',
   border: '#E6E7E9',
+  /** Has a contrast of at least 3 on `card`, as WCAG asks of a control's outline. */
+  inputBorder: '#8F9499',
   track: '#E0E0E0',
   shadow: 'rgba(0, 0, 0, 0.08)',
   backdrop: 'rgba(0, 0, 0, 0.45)',
@@ -15,7 +17,8 @@ export const LIGHT_COLORS = {
   accent: '#FF6B00',
   accentText: '#B84A00',
   accentTint: '#FFF1E4',
-  accentGradient: ['#E85800', '#FF7A12'] as readonly [string, string],
+  /** `onAccent` has a contrast of at least 3 throughout, which suffices only for large bold text. */
+  accentGradient: ['#D94E00', '#F56600'] as readonly [string, string],
   accentShadow: 'rgba(255, 107, 0, 0.3)',
   onAccent: '#FFFFFF',
 
@@ -62,6 +65,7 @@ export const DARK_COLORS: ThemeColors = {
   landingGradient: ['#3A2210', '#151718', '#241A13'],
   card: '#202425',
   border: '#34393B',
+  inputBorder: '#6B7276',
   track: '#424546',
   shadow: 'rgba(0, 0, 0, 0.35)',
   backdrop: 'rgba(0, 0, 0, 0.65)',

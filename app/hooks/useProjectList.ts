@@ -22,7 +22,7 @@ export interface ProjectFilter {
 }
 
 export interface ProjectList {
-  /** Undefined until the first page has loaded. */
+  /** Undefined while there is nothing to show yet. */
   projects: Project[] | undefined;
   /** True if the server cannot be reached, so that `projects` holds only what is on this device. */
   isLocalOnly: boolean;
@@ -93,20 +93,24 @@ export function useProjectList({ statuses, titleText }: ProjectFilter): ProjectL
   const { data: cachedProjects } = useQuery({
     queryKey: CACHED_LIST_KEY,
     queryFn: () => syncManager.listCachedProjects(),
-    enabled: isLocalOnly,
+    enabled: isLocalOnly || serverList.isPending,
   });
 
   const projects = useMemo(() => {
     const listedProjects = serverList.data?.pages.flatMap((page) => page.projects);
-    if (!isLocalOnly) return listedProjects;
-    return (
-      cachedProjects &&
-      listLocalProjects(cachedProjects, listedProjects ?? [], { statuses, titleText })
-    );
+    if (listedProjects && !isLocalOnly) return listedProjects;
+    if (!cachedProjects) return undefined;
+    // On a weak signal, the cached projects can be opened while the first page is still loading.
+    const localProjects = listLocalProjects(cachedProjects, listedProjects ?? [], {
+      statuses,
+      titleText,
+    });
+    return isLocalOnly || localProjects.length > 0 ? localProjects : undefined;
   }, [serverList.data, isLocalOnly, cachedProjects, statuses, titleText]);
 
   const isLoadingMore =
-    !isLocalOnly && (serverList.isFetchingNextPage || serverList.isPlaceholderData);
+    !isLocalOnly &&
+    (serverList.isPending || serverList.isFetchingNextPage || serverList.isPlaceholderData);
   const isFiltered = titleText !== '' || statuses.length < PROJECT_STATUSES.length;
   return {
     projects,

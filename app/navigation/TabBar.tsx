@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { BottomBar, BottomBarItem } from '../components/BottomBar.tsx';
 import { Touchable } from '../components/Touchable.tsx';
 import { RADIUS, SPACING } from '../constants/layout.ts';
@@ -26,14 +27,16 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
         isSelected={selectedName === 'Projects'}
         onPress={() => navigation.navigate('Projects')}
       />
-      <Touchable
-        label={t('common.importMedia')}
-        disabled={!isOnline}
-        onPress={() => navigation.navigate('Import')}
-        style={styles.importButton}
-      >
-        <Plus size={28} color={colors.onAccent} />
-      </Touchable>
+      <View style={styles.importBackground}>
+        <Touchable
+          label={t('common.importMedia')}
+          disabled={!isOnline}
+          onPress={() => navigation.navigate('Import')}
+          style={styles.importButton}
+        >
+          <Plus size={28} color={colors.onAccent} />
+        </Touchable>
+      </View>
       <BottomBarItem
         icon={User}
         label={t('common.accountTab')}
@@ -45,10 +48,16 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // Hides the screen's content behind the button, which is translucent when pressed or disabled.
+  importBackground: {
+    alignSelf: 'flex-start',
+    marginTop: -SPACING.xl,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.card,
+  },
   importButton: {
     width: IMPORT_BUTTON_SIZE,
     height: IMPORT_BUTTON_SIZE,
-    marginTop: -SPACING.xl,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,

@@ -55,7 +55,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: CONTROL_HEIGHT,
     borderRadius: RADIUS.button,
     borderWidth: 1,
-    borderColor: colors.track,
+    borderColor: colors.inputBorder,
   },
   logo: { width: ICON_SIZE, height: ICON_SIZE },
 }));

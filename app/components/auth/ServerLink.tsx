@@ -20,7 +20,7 @@ export function ServerLink(): ReactNode {
     <Button
       label={label}
       icon={Server}
-      variant="text"
+      variant="quiet"
       onPress={() => navigation.navigate('Server')}
     />
   );

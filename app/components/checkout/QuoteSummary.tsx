@@ -32,14 +32,15 @@ function QuoteLine({
   );
 }
 
-/** `lengthLabel` names the first line, such as "Length" or "2 languages × 43 min". */
-export function QuoteSummary({
-  quote,
-  lengthLabel,
-}: {
+interface QuoteSummaryProps {
   quote: Quote;
+  /** Names the first line, such as "Length" or "2 languages × 43 min". */
   lengthLabel: string;
-}): ReactNode {
+  /** Leaves out the billable minutes, which equal the minutes being bought. */
+  isCreditOrder?: boolean;
+}
+
+export function QuoteSummary({ quote, lengthLabel, isCreditOrder }: QuoteSummaryProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const hasBilling = useHasBilling();
@@ -47,6 +48,7 @@ export function QuoteSummary({
   if (!hasBilling) return <Card>{lengthLine}</Card>;
 
   const total = formatCents(quote.totalCents);
+  const changesBalance = quote.balanceUsedCents > 0 || quote.remainderCents > 0;
   return (
     <Card style={styles.card}>
       {lengthLine}
@@ -57,10 +59,12 @@ export function QuoteSummary({
           color="successText"
         />
       )}
-      <QuoteLine
-        label={t('billing.billableMinutes')}
-        value={formatMinutes(quote.billableMinutes)}
-      />
+      {!isCreditOrder && (
+        <QuoteLine
+          label={t('billing.billableMinutes')}
+          value={formatMinutes(quote.billableMinutes)}
+        />
+      )}
       <QuoteLine
         label={t('billing.planRate', { planName: quote.planName })}
         value={formatRatePerMinute(quote.ratePerMin)}
@@ -82,7 +86,7 @@ export function QuoteSummary({
           color="successText"
         />
       )}
-      {quote.storeChargeCents > 0 && quote.storeChargeCents !== quote.totalCents && (
+      {quote.storeChargeCents > 0 && changesBalance && (
         <QuoteLine label={t('billing.storeCharge')} value={formatCents(quote.storeChargeCents)} />
       )}
       {quote.remainderCents > 0 && (

@@ -1,6 +1,6 @@
 export const account = {
   credit: 'Credit',
-  rate: 'Your rate per minute',
+  rate: 'Rate per minute',
   balance: 'Your balance of {{amount}} goes towards your next order.',
   planPaidUntil: '{{planName}} · paid until {{date}}',
   openPlans: 'Buy minutes or a plan',

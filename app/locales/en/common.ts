@@ -13,6 +13,7 @@ export const common = {
   loading: 'Loading',
   loadFailed: 'That didn’t load',
   offline: 'Offline',
+  loadsWhenOnline: 'You’re offline. This will load when you’re back online.',
   crashTitle: 'Something went wrong',
   crashMessage: 'This screen stopped working. Your saved edits are safe on this phone.',
   crashAction: 'Back to the start',

@@ -2,13 +2,23 @@ export const projects = {
   greeting: 'Hi, {{name}}',
   credit: '{{minutes}} min credit',
   search: 'Search titles and transcripts',
-  join: 'Join a project',
   allFilter: 'All',
   inProgressFilter: 'In progress',
   inTranscripts: 'In transcripts',
 
   emptyTitle: 'No projects yet',
   emptyMessage: 'Import a recording, and get a transcript that is timed to the frame.',
+  nextSteps: {
+    correct: {
+      title: 'Correct it together',
+      summary: 'Edit, add notes and pull selects, offline too.',
+    },
+    subtitle: { title: 'Subtitle and translate', summary: 'Subtitles arrive timed and checked.' },
+    export: {
+      title: 'Take it to your edit',
+      summary: 'Final Cut Pro, Premiere Pro, Resolve or Avid.',
+    },
+  },
   noMatchTitle: 'Nothing found',
   noTextMatch: 'No title or transcript contains “{{text}}”.',
   noFilterMatch: 'No project matches this filter. Choose All to see the others.',
@@ -26,7 +36,7 @@ export const projects = {
     failed: 'Failed',
   },
   uploadStatus: {
-    running: '{{percent}}% of {{size}}',
+    running: '{{percent}}% of {{size}} · Keep Cuefinch open',
     waiting: 'Waiting for its turn',
     offline: 'Paused at {{percent}}%',
     interrupted: 'Interrupted at {{percent}}%. Trying again…',

@@ -1,6 +1,7 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import Settings from 'lucide-react-native/icons/settings';
+import Ticket from 'lucide-react-native/icons/ticket';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -57,6 +58,12 @@ export function AccountScreen(): ReactNode {
           label={t('account.settings')}
           icon={Settings}
           onPress={() => navigation.navigate('AccountSettings')}
+        />
+        <ActionRow
+          label={t('members.joinTitle')}
+          icon={Ticket}
+          isDisabled={!isOnline}
+          onPress={() => navigation.navigate('JoinProject')}
         />
         {hasBilling && <StoreActions />}
         <SignOutRow />

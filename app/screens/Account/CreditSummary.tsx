@@ -15,12 +15,11 @@ function StatisticTile({ label, value }: { label: string; value: string }): Reac
         {label}
       </AppText>
       <AppText
-        variant="display"
+        variant="figure"
         color="accentText"
         isCentered
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={styles.value}
       >
         {value}
       </AppText>
@@ -51,9 +50,9 @@ const useStyles = createThemedStyles((colors) => ({
   tiles: { flexDirection: 'row', gap: SPACING.md },
   tile: {
     flex: 1,
+    justifyContent: 'space-between',
     padding: SPACING.md,
     borderRadius: RADIUS.card,
     backgroundColor: colors.accentTint,
   },
-  value: { fontSize: 28, lineHeight: 36 },
 }));

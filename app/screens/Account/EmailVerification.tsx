@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { VerifyEmailDialog } from '../../components/auth/VerifyEmailDialog.tsx';
 import { ErrorNotice, Notice } from '../../components/Notice.tsx';
 import { showToast } from '../../components/toasts.ts';
+import { useIsOnline } from '../../hooks/useConnectivity.ts';
 import { useUser } from '../../hooks/useUser.ts';
 import { useEmailVerification } from './useEmailVerification.ts';
 
 export function EmailVerification(): ReactNode {
   const { t } = useTranslation();
   const { email } = useUser();
+  const isOnline = useIsOnline();
   const { requestCode, verifyEmail } = useEmailVerification(() =>
     showToast('success', t('account.emailVerified')),
   );
@@ -22,6 +24,7 @@ export function EmailVerification(): ReactNode {
         message={t('account.verifyEmailPrompt')}
         action={{
           label: t('auth.sendCode'),
+          isDisabled: !isOnline,
           isLoading: codeRequest.isPending,
           onPress: codeRequest.mutate,
         }}

@@ -8,8 +8,10 @@ import { AppText } from '../../components/AppText.tsx';
 import { Button } from '../../components/Button.tsx';
 import { FadeIn } from '../../components/FadeIn.tsx';
 import { Mascot } from '../../components/Mascot.tsx';
+import { OfflineBanner } from '../../components/OfflineBanner.tsx';
 import { RetryNotice } from '../../components/RetryNotice.tsx';
 import { SPACING } from '../../constants/layout.ts';
+import { useIsOnline } from '../../hooks/useConnectivity.ts';
 import { useServerInfo } from '../../hooks/useServerInfo.ts';
 import { useColors } from '../../hooks/useTheme.ts';
 import type { AuthScreenProps } from '../../navigation/authRouteParams.ts';
@@ -20,6 +22,7 @@ export function LandingScreen({ navigation }: AuthScreenProps<'Landing'>): React
   const { t } = useTranslation();
   const colors = useColors();
   const { height } = useWindowDimensions();
+  const isOnline = useIsOnline();
   const serverInfo = useServerInfo();
   const signUpLabel =
     serverInfo.data?.edition === 'hosted'
@@ -29,6 +32,7 @@ export function LandingScreen({ navigation }: AuthScreenProps<'Landing'>): React
   return (
     <LinearGradient colors={colors.landingGradient} style={styles.screen}>
       <SafeAreaView style={styles.screen}>
+        <OfflineBanner />
         <ScrollView contentContainerStyle={styles.content}>
           <FadeIn style={styles.introduction}>
             <Mascot size={height * MASCOT_HEIGHT_RATIO} />
@@ -45,7 +49,7 @@ export function LandingScreen({ navigation }: AuthScreenProps<'Landing'>): React
               </AppText>
             </AppText>
           </FadeIn>
-          <RetryNotice error={serverInfo.error} onRetry={serverInfo.refetch} />
+          {isOnline && <RetryNotice error={serverInfo.error} onRetry={serverInfo.refetch} />}
           <Button label={signUpLabel} onPress={() => navigation.navigate('SignUp')} />
           <Button
             label={t('auth.signIn')}

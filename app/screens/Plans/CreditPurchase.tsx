@@ -1,9 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText.tsx';
+import { SelectableCard } from '../../components/Card.tsx';
 import { PayButton } from '../../components/checkout/PayButton.tsx';
 import { QuoteSummary } from '../../components/checkout/QuoteSummary.tsx';
-import { ChipGroup } from '../../components/ChipGroup.tsx';
 import { QueryResult } from '../../components/QueryResult.tsx';
+import { SPACING } from '../../constants/layout.ts';
 import { formatMinutes } from '../../locales/formatting.ts';
 import { useCreditCheckout } from './usePlans.ts';
 
@@ -24,18 +27,41 @@ export function CreditPurchase({
 
   return (
     <>
-      <ChipGroup
-        options={MINUTE_OPTIONS.map((value) => ({
-          value,
-          label: formatMinutes(value),
-        }))}
-        selectedValue={minutes}
-        onSelect={setMinutes}
-      />
+      <View role="radiogroup" style={styles.options}>
+        {MINUTE_OPTIONS.map((option) => (
+          <SelectableCard
+            key={option}
+            role="radio"
+            label={formatMinutes(option)}
+            isSelected={option === minutes}
+            onPress={() => setMinutes(option)}
+            style={styles.option}
+          >
+            <AppText
+              variant="title"
+              color={option === minutes ? 'accentText' : 'text'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {option}
+            </AppText>
+            <AppText variant="caption" color="secondaryText">
+              {t('billing.minutesUnit')}
+            </AppText>
+          </SelectableCard>
+        ))}
+      </View>
       <QueryResult query={checkout.quoteQuery}>
-        {(quote) => <QuoteSummary quote={quote} lengthLabel={t('billing.creditLength')} />}
+        {(quote) => (
+          <QuoteSummary quote={quote} lengthLabel={t('billing.creditLength')} isCreditOrder />
+        )}
       </QueryResult>
       <PayButton checkout={checkout} freeLabel={t('billing.payFromBalance')} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  options: { flexDirection: 'row', gap: SPACING.sm },
+  option: { flex: 1, alignItems: 'center', paddingHorizontal: 0, paddingVertical: SPACING.sm },
+});

@@ -6,8 +6,7 @@ import { SectionTitle } from '../../components/SectionTitle.tsx';
 import { showToast } from '../../components/toasts.ts';
 import type { MainScreenProps } from '../../navigation/routeParams.ts';
 import { CreditPurchase } from './CreditPurchase.tsx';
-import { PlanComparison } from './PlanComparison.tsx';
-import { SubscriptionPurchase } from './SubscriptionPurchase.tsx';
+import { PlanCard } from './PlanCard.tsx';
 import { usePlans } from './usePlans.ts';
 
 export function PlansScreen({ navigation }: MainScreenProps<'Plans'>): ReactNode {
@@ -27,17 +26,9 @@ export function PlansScreen({ navigation }: MainScreenProps<'Plans'>): ReactNode
             <SectionTitle>{t('billing.buyMinutes')}</SectionTitle>
             <CreditPurchase onPurchased={finishPurchase} />
             <SectionTitle>{t('billing.comparePlans')}</SectionTitle>
-            <PlanComparison plans={plans} />
-            {plans.map((plan) =>
-              plan.productId ? (
-                <SubscriptionPurchase
-                  key={plan.id}
-                  plan={plan}
-                  productId={plan.productId}
-                  onPurchased={finishPurchase}
-                />
-              ) : null,
-            )}
+            {plans.map((plan) => (
+              <PlanCard key={plan.id} plan={plan} onPurchased={finishPurchase} />
+            ))}
           </>
         )}
       </QueryResult>

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState.tsx';
 import { ErrorState } from '../../components/ErrorState.tsx';
-import { Notice } from '../../components/Notice.tsx';
+import { RetryNotice } from '../../components/RetryNotice.tsx';
 import { Skeleton } from '../../components/Skeleton.tsx';
 import type { ProjectFilter, ProjectList } from '../../hooks/useProjectList.ts';
-import { getErrorMessage } from '../../locales/errorMessages.ts';
+import { JoinProjectButton } from './JoinProjectButton.tsx';
 import { NoProjects } from './NoProjects.tsx';
 import { TranscriptMatches } from './TranscriptMatches.tsx';
 
@@ -26,10 +26,7 @@ export function ListFooter({ list, filter, onReload }: ListFooterProps): ReactNo
     if (error) return <ErrorState error={error} onRetry={onReload} />;
     return <EmptyState title={t('projects.offlineTitle')} message={t('projects.offlineMessage')} />;
   }
-  if (error) {
-    const action = { label: t('common.retry'), onPress: list.loadNextPage };
-    return <Notice tone="error" message={getErrorMessage(error)} action={action} />;
-  }
+  if (error) return <RetryNotice error={error} onRetry={list.loadNextPage} />;
   if (filter.titleText !== '' && filter.statuses.includes('ready')) {
     return (
       <TranscriptMatches searchText={filter.titleText} hasTitleMatches={projects.length > 0} />
@@ -37,6 +34,6 @@ export function ListFooter({ list, filter, onReload }: ListFooterProps): ReactNo
   }
   if (list.isLoadingMore) return <Skeleton rowCount={1} />;
   if (list.isAccountEmpty) return <NoProjects />;
-  if (projects.length > 0) return null;
+  if (projects.length > 0) return <JoinProjectButton />;
   return <EmptyState title={t('projects.noMatchTitle')} message={t('projects.noFilterMatch')} />;
 }

@@ -110,7 +110,13 @@ const styles = StyleSheet.create({
   content: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
   text: { flex: 1, gap: 6 },
   title: { marginRight: SPACING.xl },
-  statusRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  detail: { flex: 1 },
+  statusRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
+  detail: { flexShrink: 1 },
   menu: { position: 'absolute', top: 2, right: 0 },
 });

@@ -72,6 +72,7 @@ export function ProjectRows({
             refreshing={reload.isPending}
             onRefresh={reloadList}
             colors={[colors.accent]}
+            progressBackgroundColor={colors.card}
             tintColor={colors.accent}
           />
         }

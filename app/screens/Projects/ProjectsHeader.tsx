@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText.tsx';
 import { Mascot } from '../../components/Mascot.tsx';
 import { Touchable } from '../../components/Touchable.tsx';
 import { SPACING } from '../../constants/layout.ts';
+import { MAX_BAR_FONT_SCALE } from '../../constants/typography.ts';
 import { useHasBilling, useUser } from '../../hooks/useUser.ts';
 
 export function ProjectsHeader(): ReactNode {
@@ -18,7 +19,7 @@ export function ProjectsHeader(): ReactNode {
   return (
     <View style={styles.header}>
       <Mascot size={40} />
-      <AppText role="heading" variant="title" color="accentText">
+      <AppText role="heading" variant="title" color="accent" allowFontScaling={false}>
         {t('common.appName')}
       </AppText>
       <Touchable
@@ -26,7 +27,7 @@ export function ProjectsHeader(): ReactNode {
         onPress={() => navigation.navigate('Tabs', { screen: 'Account' })}
         style={styles.account}
       >
-        <AppText variant="bodyStrong" numberOfLines={1}>
+        <AppText variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {greeting}
         </AppText>
         {hasBilling && (

@@ -1,17 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PROJECT_STATUSES, type ProjectStatus } from '../../../core/model.ts';
 import { IN_PROGRESS_STATUSES } from '../../../core/project-status.ts';
-import { Card } from '../../components/Card.tsx';
 import { ChipGroup } from '../../components/ChipGroup.tsx';
-import { IconButton } from '../../components/IconButton.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { SearchField } from '../../components/SearchField.tsx';
 import { SPACING } from '../../constants/layout.ts';
-import { useIsOnline } from '../../hooks/useConnectivity.ts';
 import { useProjectList } from '../../hooks/useProjectList.ts';
 import { ProjectRows } from './ProjectRows.tsx';
 import { ProjectsHeader } from './ProjectsHeader.tsx';
@@ -29,8 +24,6 @@ const STATUS_FILTERS = [
 
 export function ProjectsScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const [searchText, setSearchText] = useState('');
   const [statuses, setStatuses] = useState<readonly ProjectStatus[]>(PROJECT_STATUSES);
   const filter = { statuses, titleText: useDebouncedSearch(searchText.trim()) };
@@ -43,23 +36,12 @@ export function ProjectsScreen(): ReactNode {
         <ProjectsHeader />
         {!list.isAccountEmpty && (
           <>
-            <View style={styles.searchRow}>
-              <View style={styles.searchField}>
-                <SearchField
-                  label={t('projects.search')}
-                  value={searchText}
-                  onChangeText={setSearchText}
-                />
-              </View>
-              <Card style={styles.joinButton}>
-                <IconButton
-                  icon={UserPlus}
-                  color="accent"
-                  label={t('projects.join')}
-                  isDisabled={!isOnline}
-                  onPress={() => navigation.navigate('JoinProject')}
-                />
-              </Card>
+            <View style={styles.search}>
+              <SearchField
+                label={t('projects.search')}
+                value={searchText}
+                onChangeText={setSearchText}
+              />
             </View>
             <View style={styles.filters}>
               <ChipGroup
@@ -82,8 +64,6 @@ export function ProjectsScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
-  searchRow: { flexDirection: 'row', gap: SPACING.sm, marginTop: SPACING.sm },
-  searchField: { flex: 1 },
-  joinButton: { justifyContent: 'center', padding: 2 },
+  search: { marginTop: SPACING.sm },
   filters: { marginVertical: SPACING.xs, marginRight: -SPACING.lg },
 });

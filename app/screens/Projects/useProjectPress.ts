@@ -23,9 +23,8 @@ export function useProjectPress(
 
   return (project, isMediaMissing) => {
     const { id: projectId, status, role, sourceClipRef } = project;
-    // `mediaUrl` is set once the media is measured, and stays set during Transcribe again.
     const isTranscribing = status === 'queued' || status === 'transcribing';
-    if (status === 'ready' || (isTranscribing && project.mediaUrl)) {
+    if (project.hasTranscript) {
       navigation.navigate('Project', { projectId });
     } else if (isTranscribing || !canPerformAction(role, 'pay')) {
       showToast('info', t('projects.notReady'));

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { AuthLayout } from '../../components/auth/AuthLayout.tsx';
 import { EmailField, PasswordField } from '../../components/auth/CredentialFields.tsx';
@@ -10,6 +11,7 @@ import { Button } from '../../components/Button.tsx';
 import { ErrorNotice, Notice } from '../../components/Notice.tsx';
 import { currentPasswordSchema } from '../../config/accountSchemas.ts';
 import { emailSchema } from '../../config/formSchemas.ts';
+import { SPACING } from '../../constants/layout.ts';
 import { useAuthentication, type Credentials } from '../../hooks/useAuthentication.ts';
 import { useSessionStore } from '../../hooks/useScopes.ts';
 import { useSubmitForm } from '../../hooks/useSubmitForm.ts';
@@ -48,13 +50,15 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactNo
       {expiredEmail !== null && <Notice tone="info" message={t('auth.sessionEnded')} />}
       <EmailField control={form.control} name="email" {...form.getNextFieldProps('password')} />
       <PasswordField control={form.control} name="password" onSubmitEditing={form.submitForm} />
+      <View style={styles.passwordResetLink}>
+        <Button
+          label={t('auth.forgotPassword')}
+          variant="quiet"
+          onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues().email })}
+        />
+      </View>
       <ErrorNotice error={form.submitError} />
       <Button label={t('auth.signIn')} isLoading={form.isSubmitting} onPress={form.submitForm} />
-      <Button
-        label={t('auth.forgotPassword')}
-        variant="text"
-        onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues().email })}
-      />
       <GoogleSignIn />
       {unverifiedAccount && (
         <SignInVerificationDialog
@@ -65,3 +69,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactNo
     </AuthLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  passwordResetLink: { alignSelf: 'flex-end', margin: -SPACING.md, marginBottom: -SPACING.sm },
+});

@@ -6,10 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { getLanguageName } from '../../../core/languages.ts';
 import { Button } from '../../components/Button.tsx';
 import { ConfirmDialog } from '../../components/ConfirmDialog.tsx';
-import { LanguageGrid } from '../../components/LanguageGrid.tsx';
+import { SpokenLanguageGrid } from '../../components/import/SpokenLanguageGrid.tsx';
 import { Notice } from '../../components/Notice.tsx';
 import { OpenProjectGate } from '../../components/OpenProjectGate.tsx';
-import { QueryResult } from '../../components/QueryResult.tsx';
 import { RecognitionFields } from '../../components/RecognitionFields.tsx';
 import { ScrollScreen } from '../../components/Screen.tsx';
 import { SectionTitle } from '../../components/SectionTitle.tsx';
@@ -25,7 +24,7 @@ function TranscribeAgainForm(): ReactNode {
   const navigation = useNavigation();
   const project = useProject();
   const updateProject = useUpdateOpenProject();
-  const serverInfoQuery = useServerInfo();
+  const availableCodes = useServerInfo().data?.transcriptionLanguages;
   const isOnline = useIsOnline();
   const [language, setLanguage] = useState(project.language);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -33,7 +32,7 @@ function TranscribeAgainForm(): ReactNode {
     resolver: zodResolver(recognitionFormSchema),
     defaultValues: { speakerCount: project.speakerCount, termsText: project.terms.join(', ') },
   });
-  const isLanguageAvailable = serverInfoQuery.data?.transcriptionLanguages.includes(language);
+  const isLanguageAvailable = availableCodes?.includes(language);
 
   const continueToCheckout = async (): Promise<void> => {
     await updateProject(getRecognitionOptions(form.getValues()));
@@ -57,20 +56,11 @@ function TranscribeAgainForm(): ReactNode {
     >
       <Notice tone="accent" message={t('transcript.transcribeAgain.tip')} />
       <SectionTitle>{t('transcript.transcribeAgain.language')}</SectionTitle>
-      <QueryResult query={serverInfoQuery}>
-        {({ transcriptionLanguages }) =>
-          transcriptionLanguages.length === 0 ? (
-            <Notice tone="warning" message={t('transcript.transcribeAgain.unavailable')} />
-          ) : (
-            <LanguageGrid
-              role="radio"
-              availableCodes={transcriptionLanguages}
-              selectedCodes={[language]}
-              onPress={setLanguage}
-            />
-          )
-        }
-      </QueryResult>
+      {availableCodes?.length === 0 ? (
+        <Notice tone="warning" message={t('transcript.transcribeAgain.unavailable')} />
+      ) : (
+        <SpokenLanguageGrid selectedCode={language} onSelect={setLanguage} />
+      )}
       <FormProvider {...form}>
         <RecognitionFields />
       </FormProvider>

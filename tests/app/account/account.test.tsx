@@ -1,4 +1,5 @@
 import { screen, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 import type { Receipt } from '../../../app/services/api/schema.ts';
 import { storeBilling } from '../../../app/services/billing/storeBilling.ts';
 import { createFakeReceipt, fakeBilling } from '../../../dev/fakeBilling.ts';
@@ -55,10 +56,20 @@ describe('Plans', () => {
     expect((await user.api.get('/me')).creditMinutes).toBe(75);
   });
 
+  it("shows the store's charge when it equals the total although the balance is used", async () => {
+    const user = await server.createUser();
+    await user.api.post('/purchases', { body: createFakeReceipt('balance_001', user.id) });
+    await user.api.post('/credit', {
+      body: { minutes: 2, orderId: randomUUID(), expectedTotalCents: 50 },
+    });
+    await renderScreen(user, 'Plans', undefined);
+    expect(await screen.findByLabelText('Charged by the store: $15.00')).toBeOnTheScreen();
+  });
+
   it("says that purchases are unavailable with the release entry's billing", async () => {
     const device = createTestDevice({ billing: storeBilling });
     await renderScreen(await server.createUser(), 'Plans', undefined, device);
-    await pressButton('Get Pro for $19.00 a month');
+    await pressButton('Get Pro');
     expect(await screen.findByRole('alert')).toHaveTextContent(/Purchases aren’t available/);
   });
 });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readFile } from 'node:fs/promises';
 import { navigationRef } from '../../../app/navigation/RootNavigator.tsx';
+import { loadScope } from '../../support/accountScope.ts';
 import {
   createAudioFile,
   createRemoteDraft,
@@ -10,7 +11,8 @@ import {
 } from '../../support/importFlow.ts';
 import { renderApp } from '../../support/renderApp.tsx';
 import { server } from '../../support/sharedServer.ts';
-import { pressControl } from '../../support/userActions.ts';
+import { createTestDevice } from '../../support/testDevice.ts';
+import { chooseMenuItem, pressControl } from '../../support/userActions.ts';
 
 async function openListWithTwoProjects() {
   const user = await server.createUser();
@@ -84,6 +86,22 @@ describe('the project list', () => {
 
     await waitFor(() => expect(listVisibleTitles()).toEqual(['Harbour interview']));
   });
+
+  it('lists the cached projects while the server has not answered', async () => {
+    const user = await server.createUser();
+    const projectId = await server.createReadyProject(user);
+    const device = createTestDevice();
+    await (await loadScope(user, device)).syncManager.getProject(projectId).sync.synchronize();
+    const stalledFetch = jest.spyOn(globalThis, 'fetch').mockReturnValue(new Promise(() => {}));
+
+    try {
+      await renderApp(user, device);
+
+      expect(await screen.findByText('Harbour interview')).toBeOnTheScreen();
+    } finally {
+      stalledFetch.mockRestore();
+    }
+  });
 });
 
 describe('search', () => {
@@ -111,8 +129,7 @@ describe('search', () => {
 describe("a project's actions", () => {
   it('renames it', async () => {
     await openListWithTwoProjects();
-    await pressControl('More actions for Drone pass');
-    fireEvent.press(await screen.findByText('Rename'));
+    await chooseMenuItem('More actions for Drone pass', 'Rename');
     fireEvent.changeText(await screen.findByLabelText('Title'), 'Aerials');
 
     await pressControl('Save');
@@ -120,10 +137,18 @@ describe("a project's actions", () => {
     await waitFor(() => expect(listVisibleTitles()).toContain('Aerials'));
   });
 
+  it("never writes typed text back to the dialog's input, which would move its cursor", async () => {
+    await openListWithTwoProjects();
+    await chooseMenuItem('More actions for Drone pass', 'Rename');
+
+    fireEvent.changeText(await screen.findByLabelText('Title'), 'Aerials');
+
+    expect(screen.getByLabelText('Title')).not.toHaveProp('value');
+  });
+
   it('deletes it with its local file after a confirmation', async () => {
     const { user, device } = await openListWithImportedDraft();
-    await pressControl('More actions for Interview');
-    fireEvent.press(await screen.findByText('Delete'));
+    await chooseMenuItem('More actions for Interview', 'Delete');
 
     await pressControl('Delete');
 
