@@ -21,6 +21,14 @@ export function findOriginalFile(copies: LocalCopies, project: Project): DeviceF
   return copy?.kind === 'original' && copy.sizeBytes === project.sizeBytes ? copy.file : null;
 }
 
+/** Returns the other projects that use the same local file, such as clips of one recording. */
+export function listProjectIdsSharingFile(copies: LocalCopies, projectId: string): string[] {
+  const mediaLocalPath = copies.get(projectId)?.mediaLocalPath;
+  return [...copies]
+    .filter(([id, copy]) => id !== projectId && copy.mediaLocalPath === mediaLocalPath)
+    .map(([id]) => id);
+}
+
 /** Returns true if the project cannot be transcribed until the user picks its file. */
 export function isMediaMissing(copies: LocalCopies, project: Project): boolean {
   return project.uploadedBytes !== project.sizeBytes && !findOriginalFile(copies, project);
@@ -97,12 +105,10 @@ export class MediaLibrary {
   private async releaseCopy(projectId: string): Promise<void> {
     const copy = this.getCopies().get(projectId);
     if (!copy) return;
+    const isShared = listProjectIdsSharingFile(this.getCopies(), projectId).length > 0;
     const copies = new Map(this.getCopies());
     copies.delete(projectId);
     this.store.setState({ copies });
-    const isShared = [...copies.values()].some(
-      ({ mediaLocalPath }) => mediaLocalPath === copy.mediaLocalPath,
-    );
     if (isShared) await this.storage.remove([projectId]);
     else await this.discardFile([projectId], copy);
   }

@@ -4,9 +4,13 @@ import type { ApiClient } from '../api/apiClient.ts';
 import { hasErrorCode } from '../api/ApiError.ts';
 import type { Project } from '../api/schema.ts';
 import type { FileService } from '../device/FileService.ts';
-import { findOriginalFile, type MediaLibrary } from '../media/MediaLibrary.ts';
+import {
+  findOriginalFile,
+  listProjectIdsSharingFile,
+  type MediaLibrary,
+} from '../media/MediaLibrary.ts';
 import { SerialExecutor } from '../SerialExecutor.ts';
-import { sendMediaChunk } from './sendMediaChunk.ts';
+import { copyUploadedMedia, sendMediaChunk } from './uploadRequests.ts';
 
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
@@ -86,7 +90,10 @@ export class UploadManager {
   /** Rejects only after trying every project, so that one unreadable file blocks no other. */
   private async uploadPendingProjects(signal: AbortSignal): Promise<void> {
     const errors: unknown[] = [];
-    for (const project of await this.listUploadingProjects(signal)) {
+    const projects = await this.listUploadingProjects(signal);
+    // Started uploads go first, so that the projects that share their files can copy them.
+    projects.sort((first, second) => second.uploadedBytes - first.uploadedBytes);
+    for (const project of projects) {
       if (signal.aborted) return;
       await this.uploadProject(project, signal).catch((error: unknown) => errors.push(error));
     }
@@ -100,13 +107,20 @@ export class UploadManager {
     return [...projects, ...(await this.listUploadingProjects(signal, nextCursor))];
   }
 
+  /** Returns the project's `uploadedBytes`: all of them, if another project has sent its file. */
+  private async reuseSharedUpload(project: Project, signal: AbortSignal): Promise<number> {
+    const sourceProjectIds = listProjectIdsSharingFile(this.library.getCopies(), project.id);
+    if (sourceProjectIds.length === 0) return project.uploadedBytes;
+    return copyUploadedMedia(this.api, { projectId: project.id, sourceProjectIds }, signal);
+  }
+
   private async uploadProject(project: Project, signal: AbortSignal): Promise<void> {
     const file = findOriginalFile(this.library.getCopies(), project);
     if (!file) return;
     this.store.setState({ activeProjectId: project.id });
     await uploadChunks({
       sizeBytes: file.sizeBytes,
-      uploadedBytes: project.uploadedBytes,
+      uploadedBytes: await this.reuseSharedUpload(project, signal),
       readChunk: (offsetBytes, lengthBytes) => this.files.readChunk(file, offsetBytes, lengthBytes),
       sendChunk: (offsetBytes, chunk) =>
         sendMediaChunk(this.api, { projectId: project.id, offsetBytes, chunk }, signal),

@@ -28,12 +28,15 @@ export class ClipLinks {
       .at(-1);
   }
 
-  /** Returns the links in the form that UploadManager reads. */
+  /**
+   * Returns the links in the form that UploadManager reads. Each has its own `mediaLocalPath`, so
+   * none reuses another's upload: a new mix can replace a file with the same path and size.
+   */
   getCopies(): LocalCopies {
     return new Map(
       [...this.fileByProjectId].map(([projectId, file]) => [
         projectId,
-        { file, kind: 'original', mediaLocalPath: file.uri, sizeBytes: file.sizeBytes },
+        { file, kind: 'original', mediaLocalPath: projectId, sizeBytes: file.sizeBytes },
       ]),
     );
   }

@@ -1,13 +1,15 @@
 import { extname } from 'node:path';
 import { z } from 'zod';
-import { UPLOAD_CHUNK_SIZE_BYTES } from '../../../core/limits.ts';
+import { MAX_PROJECTS_PER_ORDER, UPLOAD_CHUNK_SIZE_BYTES } from '../../../core/limits.ts';
 import { projectParamsSchema } from '../http/common-schemas.ts';
 import { binaryBodySchema, definePublicRoute, defineRoute, type Route } from '../http/route.ts';
 import { sendStoredFile } from '../http/send-stored-file.ts';
 import { authenticateSignedPath, signatureQuerySchema } from '../http/signed-urls.ts';
 import { retryProxy } from './analysis-jobs.ts';
 import { authorizeProjectFile } from './project-files.ts';
-import { receiveChunk } from './uploads.ts';
+import { copyUpload, receiveChunk } from './uploads.ts';
+
+const uploadProgressSchema = z.object({ uploadedBytes: z.int() });
 
 export const mediaRoutes: Route[] = [
   defineRoute({
@@ -17,9 +19,21 @@ export const mediaRoutes: Route[] = [
     query: projectParamsSchema.extend({ offsetBytes: z.coerce.number().int().nonnegative() }),
     body: binaryBodySchema,
     maxBodySizeBytes: UPLOAD_CHUNK_SIZE_BYTES,
-    response: z.object({ uploadedBytes: z.int() }),
+    response: uploadProgressSchema,
     handle: async ({ session, query, body }, dependencies) => ({
       uploadedBytes: await receiveChunk(dependencies, session.userId, { ...query, data: body }),
+    }),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/media/copy',
+    summary: 'Give a paid project the file that its owner has uploaded for another project',
+    body: projectParamsSchema.extend({
+      sourceProjectIds: z.array(z.uuid()).max(MAX_PROJECTS_PER_ORDER),
+    }),
+    response: uploadProgressSchema,
+    handle: async ({ session, body }, dependencies) => ({
+      uploadedBytes: await copyUpload(dependencies, session.userId, body),
     }),
   }),
   defineRoute({

@@ -7,6 +7,7 @@ import { isUploadComplete, type ProjectRecord } from '../projects/project-record
 import { updateProject } from '../projects/queries.ts';
 import { enqueueTranscription } from '../transcriptions/service.ts';
 import { getMediaKey } from './storage-keys.ts';
+import { findUploadedProjectId } from './upload-queries.ts';
 
 interface Chunk {
   projectId: string;
@@ -14,8 +15,16 @@ interface Chunk {
   data: Buffer;
 }
 
+interface CopyRequest {
+  projectId: string;
+  /** Projects to which the client has assigned the same file. */
+  sourceProjectIds: string[];
+}
+
 /** A write holds a database connection, so slow storage could otherwise exhaust the pool. */
 const limitConcurrentWrites = pLimit(4);
+/** Separate from the writes, because S3 can take a minute to copy a large file. */
+const limitConcurrentCopies = pLimit(2);
 
 function assertNextChunk(project: ProjectRecord, { offsetBytes, data }: Chunk): void {
   const { uploadedBytes, sizeBytes } = project;
@@ -64,4 +73,35 @@ export function receiveChunk(
   chunk: Chunk,
 ): Promise<number> {
   return limitConcurrentWrites(() => storeChunk(dependencies, userId, chunk));
+}
+
+function storeCopy(
+  { database, queue, storage }: Dependencies,
+  userId: string,
+  { projectId, sourceProjectIds }: CopyRequest,
+): Promise<number> {
+  return database.runTransaction(async (transaction) => {
+    const project = await lockAuthorizedProject(transaction, userId, projectId, 'manage');
+    if (project.uploadedBytes > 0) return project.uploadedBytes;
+    assertProjectStatus(project, ['uploading']);
+    const sourceId = await findUploadedProjectId(transaction, project, sourceProjectIds);
+    if (!sourceId) return 0;
+
+    await storage.copyObject(getMediaKey(sourceId, 'original'), getMediaKey(projectId, 'original'));
+    const uploadedBytes = project.sizeBytes ?? 0;
+    await enqueueTranscription(transaction, queue, { ...project, uploadedBytes });
+    return uploadedBytes;
+  });
+}
+
+/**
+ * Completes an upload that has not started with a source project's file, if one is complete, and
+ * queues the transcription. Returns `uploadedBytes`, from which the client sends any chunks.
+ */
+export function copyUpload(
+  dependencies: Dependencies,
+  userId: string,
+  request: CopyRequest,
+): Promise<number> {
+  return limitConcurrentCopies(() => storeCopy(dependencies, userId, request));
 }

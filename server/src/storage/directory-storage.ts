@@ -3,6 +3,7 @@ import {
   access,
   constants,
   copyFile,
+  link,
   mkdir,
   open,
   rename,
@@ -21,14 +22,18 @@ async function flushFile(path: string): Promise<void> {
 
 export function createDirectoryStorage(rootDirectory: string): Storage {
   const getPath = (key: string): string => resolve(rootDirectory, key);
-  const createParentDirectory = (key: string): Promise<unknown> =>
-    mkdir(dirname(getPath(key)), { recursive: true });
+
+  /** Unlinks an existing file, because overwriting it would also change its hard links. */
+  async function prepareNewFile(key: string): Promise<void> {
+    await mkdir(dirname(getPath(key)), { recursive: true });
+    await rm(getPath(key), { force: true });
+  }
 
   return {
     checkAccess: () => access(rootDirectory, constants.W_OK),
 
     async createUpload(key) {
-      await createParentDirectory(key);
+      await prepareNewFile(key);
       await writeFile(getPath(key), '');
       return randomUUID();
     },
@@ -51,6 +56,10 @@ export function createDirectoryStorage(rootDirectory: string): Storage {
       } finally {
         await rm(stagingDirectory, { recursive: true, force: true });
       }
+    },
+    async copyObject(sourceKey, key) {
+      await prepareNewFile(key);
+      await link(getPath(sourceKey), getPath(key));
     },
     getSizeBytes: async (key) => (await stat(getPath(key))).size,
     createReadStream: async (key, range) => (await open(getPath(key))).createReadStream(range),

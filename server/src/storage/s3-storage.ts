@@ -93,6 +93,11 @@ export class S3Storage implements Storage {
     await this.joinParts(key, uploadId);
   }
 
+  async copyObject(sourceKey: string, key: string): Promise<void> {
+    const CopySource = `${this.bucket}/${sourceKey}`;
+    await this.client.copyObject({ ...this.locateObject(key), CopySource });
+  }
+
   async getSizeBytes(key: string): Promise<number> {
     return Number((await this.client.headObject(this.locateObject(key))).ContentLength);
   }

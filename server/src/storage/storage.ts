@@ -27,6 +27,8 @@ export interface Storage {
 
   /** Stores a copy of the file at `sourcePath`. */
   writeFile(key: string, sourcePath: string): Promise<void>;
+  /** Copies an object of up to 5 GiB inside the storage. Deleting either keeps the other. */
+  copyObject(sourceKey: string, key: string): Promise<void>;
   getSizeBytes(key: string): Promise<number>;
   createReadStream(key: string, range?: ByteRange): Promise<Readable>;
   /** Calls `operation` with the path of a local file that holds the object until it settles. */

@@ -104,6 +104,11 @@ export const PROJECT_ROUTES: ProjectRoute[] = [
       body: Buffer.alloc(1),
     }),
   },
+  {
+    route: 'POST /media/copy',
+    statuses: [200, 403, 403],
+    buildRequest: ({ projectId }) => ({ body: { projectId, sourceProjectIds: [] } }),
+  },
   { route: 'POST /projects/{projectId}/proxy', statuses: [204, 204, 403] },
   {
     route: 'GET /projects/{projectId}/files/{fileName}',

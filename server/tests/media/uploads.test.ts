@@ -1,15 +1,17 @@
 import { randomBytes } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, describe, expect, it } from 'vitest';
 import { UPLOAD_CHUNK_SIZE_BYTES } from '../../../core/limits.ts';
 import {
   createDraft,
+  createMember,
   createUser,
   getProject,
   orderTranscription,
   sendChunk,
   submitMedia,
+  type TestUser,
 } from '../support/test-client.ts';
 import { startTestServer } from '../support/test-server.ts';
 
@@ -26,12 +28,18 @@ async function createPaidProject() {
   return { user, projectId };
 }
 
+async function hasStoredData(projectId: string) {
+  const path = join(server.storageDirectory, 'projects', projectId, 'original');
+  return DATA.equals(await readFile(path));
+}
+
+function copyUpload({ api }: TestUser, projectId: string, sourceProjectId: string) {
+  return api.post('/media/copy').send({ projectId, sourceProjectIds: [sourceProjectId] });
+}
+
 it('stores the chunks as one file', async () => {
   const projectId = await submitMedia(await createUser(server), DATA);
-  const storedData = await readFile(
-    join(server.storageDirectory, 'projects', projectId, 'original'),
-  );
-  expect(storedData.equals(DATA)).toBe(true);
+  expect(await hasStoredData(projectId)).toBe(true);
 });
 
 it('reports the acknowledged bytes, from which an upload resumes', async () => {
@@ -60,4 +68,49 @@ it('refuses a chunk for an unpaid draft', async () => {
   const user = await createUser(server);
   const response = await sendChunk(user, await createDraft(user, { file: FILE }), 0, FIRST_CHUNK);
   expect(response.body.error.code).toBe('invalid_project_status');
+});
+
+describe("copying another project's upload", () => {
+  it('stores the same file', async () => {
+    const { user, projectId } = await createPaidProject();
+    await copyUpload(user, projectId, await submitMedia(user, DATA));
+    expect(await hasStoredData(projectId)).toBe(true);
+  });
+
+  it('reports the complete upload when it is repeated', async () => {
+    const { user, projectId } = await createPaidProject();
+    const sourceId = await submitMedia(user, DATA);
+    await copyUpload(user, projectId, sourceId);
+    const response = await copyUpload(user, projectId, sourceId);
+    expect(response.body).toEqual({ uploadedBytes: 5_243_880 });
+  });
+
+  it('copies nothing from an unfinished upload', async () => {
+    const { user, projectId } = await createPaidProject();
+    const sourceId = await orderTranscription(user, { file: FILE });
+    await sendChunk(user, sourceId, 0, FIRST_CHUNK);
+    const response = await copyUpload(user, projectId, sourceId);
+    expect(response.body).toEqual({ uploadedBytes: 0 });
+  });
+
+  it('copies nothing from a file of another size', async () => {
+    const { user, projectId } = await createPaidProject();
+    const response = await copyUpload(user, projectId, await submitMedia(user, FIRST_CHUNK));
+    expect(response.body).toEqual({ uploadedBytes: 0 });
+  });
+
+  it("copies nothing from another owner's project", async () => {
+    const sourceId = await submitMedia(await createUser(server), DATA);
+    const editor = await createMember(server, sourceId, 'editor');
+    const projectId = await orderTranscription(editor, { file: FILE });
+    const response = await copyUpload(editor, projectId, sourceId);
+    expect(response.body).toEqual({ uploadedBytes: 0 });
+  });
+
+  it('refuses an unpaid draft', async () => {
+    const user = await createUser(server);
+    const draftId = await createDraft(user, { file: FILE });
+    const response = await copyUpload(user, draftId, await submitMedia(user, DATA));
+    expect(response.body.error.code).toBe('invalid_project_status');
+  });
 });

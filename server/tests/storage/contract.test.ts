@@ -109,6 +109,20 @@ function testStorageContract() {
     expect(await hasContent(TWO_PART_DATA)).toBe(true);
   });
 
+  it('keeps a copy after its source is deleted', async () => {
+    await writeObject(`${prefix}source/original`, 'harbour');
+    await storage.copyObject(`${prefix}source/original`, key);
+    await storage.deleteByPrefix(`${prefix}source/`);
+    expect(await text(await storage.createReadStream(key))).toBe('harbour');
+  });
+
+  it('keeps the source when an upload replaces its copy', async () => {
+    await writeObject(`${prefix}source`, 'harbour');
+    await storage.copyObject(`${prefix}source`, key);
+    await finishUpload(await startUpload());
+    expect(await text(await storage.createReadStream(`${prefix}source`))).toBe('harbour');
+  });
+
   it('deletes nested objects under a prefix', async () => {
     await writeObject(`${prefix}exports/1/file`, 'harbour');
     await storage.deleteByPrefix(prefix);

@@ -83,6 +83,19 @@ describe("adding the clips' media", () => {
     expect(device.files.listFileNames()).toEqual(['Renamed.m4a']);
   });
 
+  it('uploads a file once for all the clips that use it', async () => {
+    const device = await openClipMedia();
+    const readChunkSpy = jest.spyOn(device.files, 'readChunk');
+    await chooseFiles(device, [await createAudioFile({ name: 'Interview.mp4' })]);
+    await pressControl('Continue with 2 clips');
+
+    await pressControl('Start transcription');
+    await screen.findByLabelText(/^Opening, Ready/);
+    await screen.findByLabelText(/^Answer, Ready/);
+
+    expect(readChunkSpy).toHaveBeenCalledTimes(1);
+  });
+
   it("refuses a manually chosen file that ends before the clip's range", async () => {
     const device = await openClipMedia();
     device.files.nextPickedFiles = [await createAudioFile({ metadata: buildAudioMetadata(5) })];
