@@ -111,6 +111,15 @@ function findShotChangeWarnings(cue: CueContent, context: CueContext): CueWarnin
   return warnings;
 }
 
+/** The errors of `validateCue`, without the cost of its warnings. */
+export function findCueErrors(
+  cues: readonly CueContent[],
+  index: number,
+  context: CueContext,
+): CueError[] {
+  return [...findTimingErrors(cues, index), ...findTextErrors(cues[index].text, context)];
+}
+
 /** Validates `cues[index]`, reading only it and its two neighbours. `cues` must be sorted. */
 export function validateCue(
   cues: readonly CueContent[],
@@ -119,7 +128,7 @@ export function validateCue(
 ): CueProblems {
   const cue = cues[index];
   return {
-    errors: [...findTimingErrors(cues, index), ...findTextErrors(cue.text, context)],
+    errors: findCueErrors(cues, index, context),
     warnings: [
       ...findReadingWarnings(cue, context),
       ...findGapWarnings(getGapFrames(cues, index), context),
