@@ -10,6 +10,7 @@ export const MAX_PASSWORD_LENGTH = 200;
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_MEDIA_DURATION_SEC = 6 * 60 * 60;
 export const MAX_MEDIA_SIZE_BYTES = 5_000_000_000;
+export const MAX_FRAMES_PER_SECOND = 240;
 export const MAX_SUBTITLE_FILE_SIZE_BYTES = 10_000_000;
 export const MAX_EDIT_PACKAGE_SIZE_BYTES = 50_000_000;
 

@@ -5,10 +5,11 @@ import { InvalidInputError } from '../../../core/errors.ts';
 import { countFrames } from '../../../core/frames.ts';
 import type { CueContent, FrameRate } from '../../../core/model.ts';
 import { SCRIPT_MS_PER_FRAME, writeBurnInScript } from '../formats/writers/burn-in-script.ts';
-import { probeMedia, type VideoStreamInfo } from './probe.ts';
+import type { VideoStreamInfo } from './probe-video.ts';
+import { probeMedia } from './probe.ts';
 import { buildInputArguments, streamProgramOutput } from './process.ts';
 import { buildStereoMixArguments } from './stereo-mix.ts';
-import { buildDownscaleFilter, buildFrameGridFilter } from './video-filters.ts';
+import { buildDisplayFilter, buildFrameGridFilter } from './video-filters.ts';
 
 export interface BurnInRequest {
   mediaPath: string;
@@ -32,8 +33,7 @@ function buildVideoFilter(video: VideoStreamInfo, frameRate: FrameRate): string 
   return [
     'yadif=deint=interlaced',
     buildFrameGridFilter({ ...video, frameRate }),
-    buildDownscaleFilter(MAX_SIDE_PIXELS),
-    'format=yuv420p',
+    buildDisplayFilter(video, MAX_SIDE_PIXELS),
     // Moves each frame to the middle of its script time, draws, and restores its real time.
     `settb=1/1000,setpts=(N+0.5)*${SCRIPT_MS_PER_FRAME}`,
     `ass=${SCRIPT_FILE_NAME}`,

@@ -3,8 +3,12 @@ import {
   findNearestStandardFrameRate,
   getFramesPerSecond,
 } from '../../../core/frames.ts';
+import { MAX_FRAMES_PER_SECOND } from '../../../core/limits.ts';
 import type { FrameRate } from '../../../core/model.ts';
+import { isInterlaced, type StreamHeader } from './probe-headers.ts';
 
+/** Each word needs a frame of its own, which a still image at 1 fps cannot provide. */
+const MIN_FRAMES_PER_SECOND = 10;
 /** Less than half of the 0.1% by which 29.97 differs from 30. */
 const RELATIVE_RATE_TOLERANCE = 0.0004;
 /** Covers the jitter of timestamps that a container has rounded to milliseconds. */
@@ -37,19 +41,31 @@ function findTypicalIntervalSec(packetTimesSec: readonly number[]): number | nul
   return typicalIntervalsSec.reduce((sum, value) => sum + value) / typicalIntervalsSec.length;
 }
 
-/**
- * Returns the rate of a video stream from ffprobe's `r_frame_rate` and `avg_frame_rate`. They
- * agree for a constant rate. Variable-rate video gets the standard rate nearest its typical one.
- */
+/** Returns null unless the stream's base and average rates agree. */
+function findConstantRate(stream: StreamHeader): FrameRate | null {
+  const baseRate = parseFraction(stream.r_frame_rate);
+  const averageRate = parseFraction(stream.avg_frame_rate);
+  if (areRatesEqual(baseRate, averageRate)) return baseRate;
+
+  // Where each field is coded alone, as by AVCHD cameras, the base rate counts fields.
+  const fieldRate = { ...averageRate, numerator: 2 * averageRate.numerator };
+  return isInterlaced(stream) && areRatesEqual(baseRate, fieldRate) ? averageRate : null;
+}
+
+function isSupportedRate(frameRate: FrameRate): boolean {
+  const framesPerSecond = getFramesPerSecond(frameRate);
+  return framesPerSecond >= MIN_FRAMES_PER_SECOND && framesPerSecond <= MAX_FRAMES_PER_SECOND;
+}
+
+/** Video with a variable or unsupported rate gets the standard rate nearest its typical one. */
 export function determineFrameRate(
-  baseRateFraction: string,
-  averageRateFraction: string,
+  stream: StreamHeader,
   packetTimesSec: readonly number[],
 ): FrameRate {
-  const baseRate = parseFraction(baseRateFraction);
-  if (areRatesEqual(baseRate, parseFraction(averageRateFraction))) {
-    const standardRate = findNearestStandardFrameRate(getFramesPerSecond(baseRate));
-    return areRatesEqual(baseRate, standardRate) ? standardRate : baseRate;
+  const constantRate = findConstantRate(stream);
+  if (constantRate && isSupportedRate(constantRate)) {
+    const standardRate = findNearestStandardFrameRate(getFramesPerSecond(constantRate));
+    return areRatesEqual(constantRate, standardRate) ? standardRate : constantRate;
   }
 
   const intervalSec = findTypicalIntervalSec(packetTimesSec);

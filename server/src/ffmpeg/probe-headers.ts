@@ -13,9 +13,15 @@ const streamSchema = z.object({
   codec_type: z.string().optional(),
   codec_name: z.string().default('unknown'),
   start_time: z.coerce.number().optional(),
-  pix_fmt: z.string().default('unknown'),
+  duration: z.coerce.number().optional(),
+  // A decoder reports these two, so they are absent if FFmpeg has none for the stream.
+  pix_fmt: z.string().optional(),
+  sample_fmt: z.string().optional(),
   width: z.number().default(0),
   height: z.number().default(0),
+  sample_aspect_ratio: z.string().default('1:1'),
+  field_order: z.string().default('progressive'),
+  color_transfer: z.string().optional(),
   r_frame_rate: z.string(),
   avg_frame_rate: z.string(),
   channels: z.number().default(0),
@@ -38,3 +44,7 @@ export const headersSchema = z.object({
 
 export type StreamHeader = z.infer<typeof streamSchema>;
 export type MediaHeaders = z.infer<typeof headersSchema>;
+
+export function isInterlaced(stream: StreamHeader): boolean {
+  return stream.field_order !== 'progressive';
+}

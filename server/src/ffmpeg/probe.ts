@@ -2,24 +2,12 @@ import { stat } from 'node:fs/promises';
 import { InvalidInputError } from '../../../core/errors.ts';
 import { convertMillisecondsToFrame } from '../../../core/frames.ts';
 import type { FrameRate, Timebase } from '../../../core/model.ts';
-import { parseTimecode, supportsDropFrame } from '../../../core/timecode.ts';
-import { determineFrameRate } from './probe-frame-rate.ts';
+import { HOURS_PER_DAY, parseTimecode, supportsDropFrame } from '../../../core/timecode.ts';
 import type { MediaHeaders, StreamHeader } from './probe-headers.ts';
 import type { PacketSummary } from './probe-packets.ts';
 import { readProbeReport } from './probe-report.ts';
+import { findVideoStream, type VideoStreamInfo } from './probe-video.ts';
 import { FfmpegExitError } from './process.ts';
-
-export interface VideoStreamInfo {
-  /** The stream's index in the container, for `-map 0:INDEX`. */
-  index: number;
-  codecName: string;
-  pixelFormat: string;
-  /** `width` and `height` are those of the displayed picture, after rotation. */
-  width: number;
-  height: number;
-  frameRate: FrameRate;
-  startTimeSec: number;
-}
 
 export interface AudioStreamInfo {
   /** The stream's index in the container, for `-map 0:INDEX`. */
@@ -50,46 +38,29 @@ export const UNREADABLE_MEDIA_MESSAGE =
 const NO_AUDIO_MESSAGE = 'This file has no audio track, so there is nothing to transcribe.';
 const TRUNCATED_MEDIA_MESSAGE =
   'This file is incomplete: it stops before the end of the recording. Copy or export it again.';
+const JOINED_MEDIA_MESSAGE =
+  'This file is several recordings joined together, and its timing restarts partway. Export it again as one continuous file.';
 
 /** FFmpeg may estimate the duration of these formats, so a shortfall does not imply truncation. */
-const ESTIMATED_DURATION_FORMATS = new Set(['aac', 'amr', 'mp3', 'mpeg', 'mpegts', 'ogg']);
+const ESTIMATED_DURATION_FORMATS = new Set([
+  'aac',
+  'ac3',
+  'amr',
+  'eac3',
+  'mp3',
+  'mpeg',
+  'mpegts',
+  'ogg',
+]);
 const TRUNCATION_TOLERANCE_SEC = 1;
+const OVERLAP_TOLERANCE_SEC = 1;
+const SECONDS_PER_DAY = HOURS_PER_DAY * 3600;
 
-function describeVideoStream(stream: StreamHeader, packets: PacketSummary): VideoStreamInfo {
-  const isRotated = stream.side_data_list.some(
-    ({ rotation = 0 }) => Math.abs(rotation) % 180 === 90,
-  );
-  const { leadingTimesSec } = packets;
-  return {
-    index: stream.index,
-    codecName: stream.codec_name,
-    pixelFormat: stream.pix_fmt,
-    width: isRotated ? stream.height : stream.width,
-    height: isRotated ? stream.width : stream.height,
-    frameRate: determineFrameRate(stream.r_frame_rate, stream.avg_frame_rate, leadingTimesSec),
-    startTimeSec: stream.start_time ?? leadingTimesSec[0],
-  };
-}
-
-function findVideoStream(
-  streams: readonly StreamHeader[],
-  packetsByStream: Map<number, PacketSummary>,
-): VideoStreamInfo | null {
-  for (const stream of streams) {
-    const packets = packetsByStream.get(stream.index);
-    const isCoverArt = stream.disposition.attached_pic === 1;
-    if (stream.codec_type === 'video' && !isCoverArt && packets) {
-      return describeVideoStream(stream, packets);
-    }
-  }
-  return null;
-}
-
-/** Omits streams that FFmpeg cannot identify, such as a phone's additional spatial audio track. */
+/** Omits streams that FFmpeg cannot decode, such as a phone's additional spatial audio track. */
 function listAudioStreams(streams: readonly StreamHeader[]): AudioStreamInfo[] {
   return streams
     .filter((stream) => stream.codec_type === 'audio')
-    .filter((stream) => stream.codec_name !== 'unknown' && stream.channels > 0)
+    .filter((stream) => stream.sample_fmt !== undefined && stream.channels > 0)
     .map((stream) => ({
       index: stream.index,
       codecName: stream.codec_name,
@@ -98,30 +69,51 @@ function listAudioStreams(streams: readonly StreamHeader[]): AudioStreamInfo[] {
     }));
 }
 
-function describeMedia(
+function getEndTimeSec(
+  streams: readonly { index: number }[],
+  packetsByStream: Map<number, PacketSummary>,
+): number {
+  return Math.max(...streams.map(({ index }) => packetsByStream.get(index)?.endTimeSec ?? 0));
+}
+
+function isTruncated(
   { format, streams }: MediaHeaders,
   packetsByStream: Map<number, PacketSummary>,
+): boolean {
+  if (ESTIMATED_DURATION_FORMATS.has(format.format_name)) return false;
+  // A timecode track is one packet, which keeps its length when a file is truncated or trimmed.
+  const contentStreams = streams.filter(
+    (stream) => stream.codec_type !== 'data' && !stream.disposition.attached_pic,
+  );
+  const longestStreamSec = Math.max(...contentStreams.map(({ duration }) => duration ?? Infinity));
+  const declaredSec = Math.min(longestStreamSec, format.duration);
+  return getEndTimeSec(contentStreams, packetsByStream) < declaredSec - TRUNCATION_TOLERANCE_SEC;
+}
+
+function getTimeReferenceSec({ format }: MediaHeaders, sampleRate: number): number | null {
+  const sampleCount = Number(format.tags.time_reference);
+  return sampleCount > 0 ? (sampleCount / sampleRate) % SECONDS_PER_DAY : null;
+}
+
+function describeMedia(
+  headers: MediaHeaders,
+  packetsByStream: Map<number, PacketSummary>,
 ): MediaInfo {
+  const { format, streams } = headers;
   if (packetsByStream.size === 0) throw new InvalidInputError(UNREADABLE_MEDIA_MESSAGE);
   const audioStreams = listAudioStreams(streams).filter(({ index }) => packetsByStream.has(index));
   if (audioStreams.length === 0) throw new InvalidInputError(NO_AUDIO_MESSAGE);
+  if (isTruncated(headers, packetsByStream)) throw new InvalidInputError(TRUNCATED_MEDIA_MESSAGE);
+  const [{ index, sampleRate }] = audioStreams;
+  const overlapSec = packetsByStream.get(index)?.overlapSec ?? 0;
+  if (overlapSec > OVERLAP_TOLERANCE_SEC) throw new InvalidInputError(JOINED_MEDIA_MESSAGE);
 
-  const getEndTimeSec = (selectedStreams: readonly { index: number }[]): number =>
-    Math.max(...selectedStreams.map(({ index }) => packetsByStream.get(index)?.endTimeSec ?? 0));
   const video = findVideoStream(streams, packetsByStream);
   const startTimeSec = video?.startTimeSec ?? format.start_time;
-  const endTimeSec = getEndTimeSec(video ? [video, ...audioStreams] : audioStreams);
-
-  // A timecode track is one packet that spans the declared duration, even in a truncated file.
-  const contentEndTimeSec = getEndTimeSec(
-    streams.filter((stream) => stream.codec_type !== 'data' && !stream.disposition.attached_pic),
+  const endTimeSec = getEndTimeSec(
+    video ? [video, ...audioStreams] : audioStreams,
+    packetsByStream,
   );
-  const isTruncated =
-    !ESTIMATED_DURATION_FORMATS.has(format.format_name) &&
-    contentEndTimeSec < format.duration - TRUNCATION_TOLERANCE_SEC;
-  if (isTruncated) throw new InvalidInputError(TRUNCATED_MEDIA_MESSAGE);
-
-  const timeReferenceSamples = Number(format.tags.time_reference);
   return {
     durationSec: Number((endTimeSec - startTimeSec).toFixed(6)),
     startTimeSec,
@@ -129,12 +121,11 @@ function describeMedia(
     video,
     audioStreams,
     startTimecode: [format, ...streams].find(({ tags }) => tags.timecode)?.tags.timecode ?? null,
-    timeReferenceSec:
-      timeReferenceSamples > 0 ? timeReferenceSamples / audioStreams[0].sampleRate : null,
+    timeReferenceSec: getTimeReferenceSec(headers, sampleRate),
   };
 }
 
-/** Throws InvalidInputError if the file is unreadable or truncated, or has no audio stream. */
+/** Throws InvalidInputError if the file is unreadable, truncated, discontinuous or without audio. */
 export async function probeMedia(mediaPath: string, signal?: AbortSignal): Promise<MediaInfo> {
   // A missing file is the server's fault, so it must not be reported as invalid input.
   await stat(mediaPath);
@@ -145,6 +136,10 @@ export async function probeMedia(mediaPath: string, signal?: AbortSignal): Promi
     if (!(error instanceof FfmpegExitError)) throw error;
     throw new InvalidInputError(UNREADABLE_MEDIA_MESSAGE, { cause: error });
   }
+}
+
+export function getDecodableVideo({ video }: MediaInfo): VideoStreamInfo | null {
+  return video?.pixelFormat ? video : null;
 }
 
 /** `fallbackFrameRate` applies to media without a picture. */

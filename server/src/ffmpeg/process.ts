@@ -4,7 +4,7 @@ import { buffer } from 'node:stream/consumers';
 
 /** Playlist demuxers (concat, HLS, DASH) are absent: they would let an upload read other files. */
 const ALLOWED_DEMUXERS =
-  'mov,mxf,matroska,avi,mpegts,mpeg,asf,flv,wav,w64,aiff,caf,flac,mp3,aac,ogg,amr';
+  'mov,mxf,matroska,avi,mpegts,mpeg,asf,flv,dv,wav,w64,aiff,caf,flac,mp3,aac,ac3,eac3,ogg,amr';
 const MAX_STDERR_LENGTH = 4000;
 
 type FfmpegProgram = 'ffmpeg' | 'ffprobe';

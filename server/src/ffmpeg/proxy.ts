@@ -1,9 +1,10 @@
 import { resolve } from 'node:path';
 import { countFrames } from '../../../core/frames.ts';
-import type { MediaInfo, VideoStreamInfo } from './probe.ts';
+import type { VideoStreamInfo } from './probe-video.ts';
+import { getDecodableVideo, type MediaInfo } from './probe.ts';
 import { buildInputArguments, runProgram } from './process.ts';
 import { buildStereoMixArguments } from './stereo-mix.ts';
-import { buildDownscaleFilter, buildFrameGridFilter } from './video-filters.ts';
+import { buildDisplayFilter, buildFrameGridFilter } from './video-filters.ts';
 
 const MAX_PLAYABLE_SIDE_PIXELS = 3840;
 const PLAYABLE_PIXEL_FORMATS = new Set(['yuv420p', 'yuvj420p']);
@@ -17,7 +18,8 @@ const KEYFRAME_INTERVAL_SEC = 0.5;
 function isPlayableVideo(video: VideoStreamInfo): boolean {
   return (
     video.codecName === 'h264' &&
-    PLAYABLE_PIXEL_FORMATS.has(video.pixelFormat) &&
+    PLAYABLE_PIXEL_FORMATS.has(video.pixelFormat ?? '') &&
+    !video.isInterlaced &&
     Math.max(video.width, video.height) <= MAX_PLAYABLE_SIDE_PIXELS
   );
 }
@@ -39,8 +41,7 @@ function buildVideoArguments(video: VideoStreamInfo): string[] {
   const filters = [
     'yadif=deint=interlaced',
     buildFrameGridFilter(video),
-    buildDownscaleFilter(PROXY_SIDE_PIXELS),
-    'format=yuv420p',
+    buildDisplayFilter(video, PROXY_SIDE_PIXELS),
   ];
   const keyframeInterval = countFrames(KEYFRAME_INTERVAL_SEC, video.frameRate);
   return [
@@ -51,18 +52,19 @@ function buildVideoArguments(video: VideoStreamInfo): string[] {
   ];
 }
 
-/** Writes an H.264/AAC MP4 (AAC only for audio) whose frame N is the media's frame N. */
+/** Writes an MP4 of the sound and any decodable picture, whose frame N is the media's frame N. */
 export async function createProxy(
   mediaPath: string,
   media: MediaInfo,
   outputPath: string,
   signal?: AbortSignal,
 ): Promise<void> {
+  const video = getDecodableVideo(media);
   await runProgram(
     'ffmpeg',
     [
       ...['-nostdin', '-y', '-copyts', ...buildInputArguments(mediaPath)],
-      ...(media.video ? buildVideoArguments(media.video) : []),
+      ...(video ? buildVideoArguments(video) : []),
       ...buildStereoMixArguments(media),
       ...['-map_metadata', '-1', '-map_chapters', '-1', '-movflags', '+faststart'],
       ...['-f', 'mp4', `file:${resolve(outputPath)}`],

@@ -1,6 +1,7 @@
-import type { MediaInfo, VideoStreamInfo } from './probe.ts';
+import type { VideoStreamInfo } from './probe-video.ts';
+import type { MediaInfo } from './probe.ts';
 import { buildInputArguments, runProgram } from './process.ts';
-import { buildDownscaleFilter } from './video-filters.ts';
+import { buildDisplayFilter } from './video-filters.ts';
 
 const THUMBNAIL_SIDE_PIXELS = 480;
 /** Positions to try, as shares of the duration. Films open on black, bars or a slate. */
@@ -21,7 +22,7 @@ function extractFrame(
 ): Promise<Buffer> {
   const filters = [
     'trim=end_frame=1',
-    buildDownscaleFilter(THUMBNAIL_SIDE_PIXELS),
+    buildDisplayFilter(video, THUMBNAIL_SIDE_PIXELS),
     ...selectionFilters,
   ];
   return runProgram(

@@ -1,10 +1,8 @@
 import { z } from 'zod';
 import { getFramesPerSecond } from '../../../core/frames.ts';
 import { findLanguage } from '../../../core/languages.ts';
-import { MAX_EMAIL_LENGTH } from '../../../core/limits.ts';
+import { MAX_EMAIL_LENGTH, MAX_FRAMES_PER_SECOND } from '../../../core/limits.ts';
 import { supportsDropFrame } from '../../../core/timecode.ts';
-
-const MAX_FRAMES_PER_SECOND = 240;
 
 /** PostgreSQL cannot store U+0000 or an unpaired surrogate. */
 export const textSchema = z

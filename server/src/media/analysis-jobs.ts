@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Transaction } from '../database/database.ts';
 import type { Dependencies } from '../dependencies.ts';
-import type { MediaInfo } from '../ffmpeg/probe.ts';
+import { getDecodableVideo, type MediaInfo } from '../ffmpeg/probe.ts';
 import { createProxy, needsProxy } from '../ffmpeg/proxy.ts';
 import { detectShotChanges } from '../ffmpeg/shot-changes.ts';
 import { createThumbnail } from '../ffmpeg/thumbnail.ts';
@@ -113,7 +113,7 @@ export async function enqueueMediaAnalysis(
   media: MediaInfo,
 ): Promise<void> {
   const jobs = [waveformJob];
-  if (media.video) jobs.push(thumbnailJob, shotChangeJob);
+  if (getDecodableVideo(media)) jobs.push(thumbnailJob, shotChangeJob);
   if (needsProxy(media)) jobs.push(proxyJob);
   const expireInSeconds = getMediaJobTimeoutSec(media.durationSec);
   for (const job of jobs) await queue.enqueue(transaction, job, { projectId }, { expireInSeconds });

@@ -1,10 +1,17 @@
-import { stat, truncate, writeFile } from 'node:fs/promises';
+import { appendFile, readFile, stat, truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { InvalidInputError } from '../../../core/errors.ts';
 import { DEFAULT_FRAME_RATE } from '../../../core/frames.ts';
+import { determineFrameRate } from '../../src/ffmpeg/probe-frame-rate.ts';
+import type { StreamHeader } from '../../src/ffmpeg/probe-headers.ts';
 import { getMediaTimebase, probeMedia } from '../../src/ffmpeg/probe.ts';
-import { generateNoise, generatePicture, useMediaFixtures } from '../support/media-fixtures.ts';
+import {
+  generateNoise,
+  generatePicture,
+  replaceCodecTag,
+  useMediaFixtures,
+} from '../support/media-fixtures.ts';
 
 const { directory, createMedia } = useMediaFixtures();
 
@@ -36,6 +43,50 @@ describe('probeMedia', () => {
 
     expect(video?.frameRate).toEqual({ numerator: 30, denominator: 1 });
   });
+
+  it.each([
+    ['1', { numerator: 24_000, denominator: 1001 }],
+    ['480', { numerator: 240, denominator: 1 }],
+  ])('gives video at %s fps the nearest standard rate', async (frameRate, expectedRate) => {
+    const { video } = await probeMedia(await createVideo(`${frameRate}-fps.mp4`, frameRate));
+
+    expect(video?.frameRate).toEqual(expectedRate);
+  });
+
+  it('reports the displayed size of anamorphic video', async () => {
+    const { video } = await probeMedia(await createVideo('wide.mp4', '25', ['-vf', 'setsar=3/2']));
+
+    expect(video).toMatchObject({ width: 96, height: 48 });
+  });
+
+  it('omits an audio track that FFmpeg identifies but cannot decode', async () => {
+    const options = ['-map', '0', '-map', '0', '-c:a:1', 'pcm_s16le'];
+    const mediaPath = await createMedia('spatial.mov', generateNoise(1), options);
+    await replaceCodecTag(mediaPath, 'sowt', 'mhm1');
+
+    const { audioStreams } = await probeMedia(mediaPath);
+
+    expect(audioStreams).toMatchObject([{ codecName: 'aac' }]);
+  });
+
+  it('accepts a trimmed copy whose timecode track keeps the full length', async () => {
+    const sourcePath = await createVideo('full.mov', '25', ['-timecode', '01:00:00:00']);
+    const options = ['-map', '0', '-t', '1', '-c', 'copy'];
+
+    const media = await probeMedia(await createMedia('trimmed.mov', ['-i', sourcePath], options));
+
+    expect(media.durationSec).toBeCloseTo(1, 0);
+  });
+
+  it.each(['joined.ts', 'joined.opus'])(
+    'rejects %s, whose timestamps restart',
+    async (fileName) => {
+      const mediaPath = await createMedia(fileName, generateNoise(5));
+      await appendFile(mediaPath, await readFile(mediaPath));
+
+      await expect(probeMedia(mediaPath)).rejects.toThrow('several recordings joined together');
+    },
+  );
 
   it('treats an MP3 with cover art as audio at the fallback rate', async () => {
     const options = ['-map', '0', '-map', '1', '-disposition:v', 'attached_pic'];
@@ -101,6 +152,14 @@ describe('probeMedia', () => {
   });
 });
 
+it('counts frames, not fields, in video whose fields are coded alone', () => {
+  const stream = { r_frame_rate: '50/1', avg_frame_rate: '25/1', field_order: 'tt' };
+
+  const frameRate = determineFrameRate(stream as StreamHeader, [0, 0.02, 0.04, 0.06]);
+
+  expect(frameRate).toEqual({ numerator: 25, denominator: 1 });
+});
+
 describe('getMediaTimebase', () => {
   it.each([
     ['start.mov', '25', '01:00:00:00', 90_000, false],
@@ -121,10 +180,13 @@ describe('getMediaTimebase', () => {
     },
   );
 
-  it("converts a Broadcast Wave file's time reference to frames", async () => {
-    const options = ['-write_bext', '1', '-metadata', `time_reference=${3600 * 48_000}`];
-    const media = await probeMedia(await createMedia('field.wav', generateNoise(1), options));
+  it.each([1, 25])(
+    'reads a Broadcast Wave time reference of %i h as 01:00:00:00',
+    async (hours) => {
+      const options = ['-write_bext', '1', '-metadata', `time_reference=${hours * 3600 * 48_000}`];
+      const media = await probeMedia(await createMedia('field.wav', generateNoise(1), options));
 
-    expect(getMediaTimebase(media, DEFAULT_FRAME_RATE).startTimecodeFrame).toBe(90_000);
-  });
+      expect(getMediaTimebase(media, DEFAULT_FRAME_RATE).startTimecodeFrame).toBe(90_000);
+    },
+  );
 });

@@ -33,3 +33,11 @@ export async function readFrameBrightness(path: string) {
   ]);
   return [...output];
 }
+
+export async function readFirstFrameColor(path: string) {
+  const [red, green, blue] = await runProgram('ffmpeg', [
+    ...['-i', path, '-frames:v', '1', '-pix_fmt', 'rgb24'],
+    ...['-f', 'rawvideo', 'pipe:1'],
+  ]);
+  return { red, green, blue };
+}

@@ -2,7 +2,13 @@ import { describe, expect, it } from 'vitest';
 import { probeMedia } from '../../src/ffmpeg/probe.ts';
 import { createProxy, needsProxy } from '../../src/ffmpeg/proxy.ts';
 import { computeWaveform } from '../../src/ffmpeg/waveform.ts';
-import { createTemporaryPath, generateMedia, readFrameBrightness } from './media-files.ts';
+import { replaceCodecTag } from '../support/media-fixtures.ts';
+import {
+  createTemporaryPath,
+  generateMedia,
+  readFirstFrameColor,
+  readFrameBrightness,
+} from './media-files.ts';
 
 const PICTURE = 'color=s=64x48:d=1';
 const TONE = 'sine=r=48000:d=1';
@@ -29,6 +35,7 @@ describe('needsProxy', () => {
     [false, '16-bit.wav', TONE, []],
     [true, 'prores.mov', `${PICTURE};${TONE}`, ['-c:v', 'prores']],
     [true, 'h264-422.mp4', `${PICTURE};${TONE}`, ['-pix_fmt', 'yuv422p']],
+    [true, 'interlaced.mp4', `${PICTURE};${TONE}`, ['-flags', '+ildct']],
     [true, 'h264.mkv', `${PICTURE};${TONE}`, []],
     [true, 'two-tracks.mp4', `${PICTURE};${TONE};${TONE}`, []],
     [true, 'six-channels.wav', TONE, ['-ac', '6']],
@@ -75,6 +82,35 @@ describe('createProxy', () => {
 
     const peaks = await computeWaveform(proxy.path, proxy.media);
     expect(peaks.findIndex((peak) => peak > 50)).toBe(200);
+  });
+
+  it.each(['arib-std-b67', 'smpte2084'])(
+    'keeps red saturated in %s HDR video',
+    async (transfer) => {
+      const hdrPicture = [
+        'color=0x800000:s=64x48:d=0.2,format=gbrp',
+        `zscale=tin=bt709:pin=bt709:t=${transfer}:p=bt2020:m=bt2020nc:r=limited:npl=203`,
+        'format=yuv422p10le',
+      ].join(',');
+
+      const proxy = await generateProxy('hdr.mov', `${hdrPicture};${TONE}`, '-c:v', 'prores');
+
+      const { red, green } = await readFirstFrameColor(proxy.path);
+      expect(green / red).toBeLessThan(0.2);
+    },
+  );
+
+  it('keeps the sound of video that FFmpeg cannot decode', async () => {
+    const { path } = await generateMedia('raw.mov', `${PICTURE};${TONE}`, '-c:v', 'prores');
+    await replaceCodecTag(path, 'apcn', 'brxq');
+    const proxyPath = createTemporaryPath('proxy');
+
+    await createProxy(path, await probeMedia(path), proxyPath);
+
+    expect(await probeMedia(proxyPath)).toMatchObject({
+      video: null,
+      audioStreams: [{ codecName: 'aac' }],
+    });
   });
 
   it('scales anamorphic video to square pixels', async () => {

@@ -1,4 +1,5 @@
 import { mkdtempSync, rmSync } from 'node:fs';
+import { readFile, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll } from 'vitest';
@@ -30,4 +31,10 @@ export function useMediaFixtures() {
     return mediaPath;
   }
   return { directory, createMedia };
+}
+
+/** Relabels a stream of a MOV file, to imitate a codec that FFmpeg cannot encode. */
+export async function replaceCodecTag(mediaPath: string, tag: string, newTag: string) {
+  const content = await readFile(mediaPath, 'latin1');
+  await writeFile(mediaPath, content.replaceAll(tag, newTag), 'latin1');
 }
