@@ -50,7 +50,7 @@ export async function insertReadyProject(
       uploadedBytes: sizeBytes,
     });
     await replaceTranscript(transaction, project, language, segments);
-    await enqueueMediaAnalysis(transaction, queue, projectId, mediaInfo);
+    await enqueueMediaAnalysis(transaction, queue, project, mediaInfo);
     return projectId;
   });
 }

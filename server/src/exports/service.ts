@@ -16,7 +16,7 @@ import {
 } from '../projects/access.ts';
 import { assertProjectLanguage } from '../projects/languages.ts';
 import type { ProjectRecord } from '../projects/project-record.ts';
-import { getMediaJobTimeoutSec } from '../queue/job.ts';
+import { getMediaJobOptions } from '../queue/job.ts';
 import { countBlockingCues } from './cue-errors.ts';
 import { burnInJob, textExportJob } from './jobs.ts';
 import {
@@ -85,8 +85,7 @@ export async function createExport(
     const record = await insertExport(transaction, session.userId, settings);
     const data = { exportId: record.id };
     if (isBurnIn) {
-      const expireInSeconds = getMediaJobTimeoutSec(project.durationSec);
-      await queue.enqueue(transaction, burnInJob, data, { expireInSeconds });
+      await queue.enqueue(transaction, burnInJob, data, getMediaJobOptions(project));
     } else {
       await queue.enqueue(transaction, textExportJob, data);
     }

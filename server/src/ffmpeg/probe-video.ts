@@ -6,9 +6,15 @@ import type { PacketSummary } from './probe-packets.ts';
 /** FFmpeg's names for the HLG and PQ transfer functions. */
 const HDR_TRANSFERS = ['arib-std-b67', 'smpte2084'] as const;
 
-export interface VideoStreamInfo {
+/** What is needed to number the frames of a stream. */
+export interface VideoTiming {
   /** The stream's index in the container, for `-map 0:INDEX`. */
   index: number;
+  frameRate: FrameRate;
+  startTimeSec: number;
+}
+
+export interface VideoStreamInfo extends VideoTiming {
   codecName: string;
   /** Null if FFmpeg cannot decode the stream, as with camera raw formats. */
   pixelFormat: string | null;
@@ -17,8 +23,6 @@ export interface VideoStreamInfo {
   height: number;
   isInterlaced: boolean;
   hdrTransfer: (typeof HDR_TRANSFERS)[number] | null;
-  frameRate: FrameRate;
-  startTimeSec: number;
 }
 
 function getDisplayedSize(stream: StreamHeader): { width: number; height: number } {

@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import { countFrames } from '../../../core/frames.ts';
-import type { VideoStreamInfo } from './probe-video.ts';
+import type { VideoStreamInfo, VideoTiming } from './probe-video.ts';
 import { getDecodableVideo, type MediaInfo } from './probe.ts';
 import { buildInputArguments, runProgram } from './process.ts';
 import { buildStereoMixArguments } from './stereo-mix.ts';
@@ -35,6 +35,10 @@ export function needsProxy({ formatName, video, audioStreams, startTimeSec }: Me
   if (formatName === 'wav') return audio.codecName !== 'pcm_s16le';
   const isMp4WithAac = formatName.split(',').includes('mp4') && audio.codecName === 'aac';
   return !isMp4WithAac || (video !== null && !isPlayableVideo(video));
+}
+
+export function getProxyVideoTiming({ frameRate }: VideoTiming): VideoTiming {
+  return { index: 0, frameRate, startTimeSec: 0 };
 }
 
 function buildVideoArguments(video: VideoStreamInfo): string[] {

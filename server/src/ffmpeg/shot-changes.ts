@@ -1,5 +1,5 @@
 import { countFrames } from '../../../core/frames.ts';
-import type { MediaInfo } from './probe.ts';
+import type { VideoTiming } from './probe-video.ts';
 import { buildInputArguments, runProgram } from './process.ts';
 import { buildFrameGridFilter } from './video-filters.ts';
 
@@ -12,10 +12,9 @@ const FRAME_NUMBER_PATTERN = /\bpts:(\d+)/g;
 /** Returns the first frame of every shot but the first, in ascending order. */
 export async function detectShotChanges(
   mediaPath: string,
-  { video }: MediaInfo,
+  video: VideoTiming,
   signal?: AbortSignal,
 ): Promise<number[]> {
-  if (!video) return [];
   const filters = [
     buildFrameGridFilter(video),
     'scale=160:90:flags=area',

@@ -1,10 +1,10 @@
-import type { VideoStreamInfo } from './probe-video.ts';
+import type { VideoStreamInfo, VideoTiming } from './probe-video.ts';
 
 /** The luminance of diffuse white in HDR, by ITU-R BT.2408. */
 const REFERENCE_WHITE_NITS = 203;
 
 /** Returns filters after which a frame's timestamp is its frame number. They need `-copyts`. */
-export function buildFrameGridFilter({ startTimeSec, frameRate }: VideoStreamInfo): string {
+export function buildFrameGridFilter({ startTimeSec, frameRate }: VideoTiming): string {
   const rate = `${frameRate.numerator}/${frameRate.denominator}`;
   return `setpts=PTS-(${startTimeSec})/TB,fps=${rate}:start_time=0`;
 }

@@ -1,3 +1,4 @@
+import type { SendOptions } from 'pg-boss';
 import type { WorkerDependencies } from '../dependencies.ts';
 
 /**
@@ -16,6 +17,11 @@ export interface Job<Data extends object = object> {
   handleFailure?(data: Data, dependencies: WorkerDependencies): Promise<void>;
 }
 
+export interface EnqueueOptions extends Pick<SendOptions, 'expireInSeconds' | 'startAfter'> {
+  /** Every user's first job runs before anyone's second, so that a batch starves nobody. */
+  userId?: string;
+}
+
 export function getDeadLetterName(job: Job): string {
   return `${job.name}-failed`;
 }
@@ -26,4 +32,12 @@ const TIMEOUT_SEC_PER_MEDIA_SEC = 10;
 /** Heartbeats detect a lost worker; this limit ends an attempt that hangs. */
 export function getMediaJobTimeoutSec(mediaDurationSec: number): number {
   return BASE_TIMEOUT_SEC + Math.ceil(mediaDurationSec * TIMEOUT_SEC_PER_MEDIA_SEC);
+}
+
+/** Returns the options of a job whose work grows with the project's duration. */
+export function getMediaJobOptions(project: {
+  ownerId: string;
+  durationSec: number;
+}): EnqueueOptions {
+  return { userId: project.ownerId, expireInSeconds: getMediaJobTimeoutSec(project.durationSec) };
 }

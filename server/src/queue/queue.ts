@@ -1,12 +1,11 @@
-import { PgBoss, type SendOptions } from 'pg-boss';
+import { PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Queryable } from '../database/database.ts';
 import type { WorkerDependencies } from '../dependencies.ts';
 import { adaptDatabase } from './database-adapter.ts';
-import { getDeadLetterName, type Job } from './job.ts';
+import { getDeadLetterName, type EnqueueOptions, type Job } from './job.ts';
+import { countUnfinishedJobs } from './queries.ts';
 import { JobWorkers } from './workers.ts';
-
-type EnqueueOptions = Pick<SendOptions, 'priority' | 'expireInSeconds' | 'startAfter'>;
 
 export interface Queue {
   /** Given a transaction, the job exists only if that transaction commits. */
@@ -63,8 +62,12 @@ export async function startQueue(
 
   let workers: JobWorkers | undefined;
   return {
-    async enqueue(database, job, data, options) {
-      await boss.send(job.name, data, { ...options, db: adaptDatabase(database) });
+    async enqueue(database, job, data, { userId, ...options } = {}) {
+      const ordering = userId && {
+        group: { id: userId },
+        priority: -(await countUnfinishedJobs(database, job.name, userId)),
+      };
+      await boss.send(job.name, data, { ...options, ...ordering, db: adaptDatabase(database) });
     },
     async startWorkers(dependencies) {
       workers = new JobWorkers(boss, dependencies);

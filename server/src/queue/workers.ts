@@ -84,11 +84,12 @@ export class JobWorkers {
 
   /** Replaces the job with a copy that has all its retries and precedes the jobs queued after it. */
   private requeueAttempt(attempt: Attempt): Promise<void> {
-    const { name, data, priority, expireInSeconds } = attempt;
+    const { name, data, priority, expireInSeconds, groupId } = attempt;
+    const group = groupId ? { id: groupId } : undefined;
     return this.dependencies.database.runTransaction(async (transaction) => {
       const db = adaptDatabase(transaction);
       await this.boss.deleteJob(name, attempt, { db });
-      await this.boss.send(name, data, { priority: priority + 1, expireInSeconds, db });
+      await this.boss.send(name, data, { priority: priority + 1, expireInSeconds, group, db });
     });
   }
 }

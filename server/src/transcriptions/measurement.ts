@@ -32,9 +32,10 @@ export async function saveMeasurement(
   const timebase = project.sourceClipRef
     ? project.timebase
     : getMediaTimebase(mediaInfo, project.timebase.frameRate);
-  await updateProject(transaction, { ...project, mediaInfo, durationSec, timebase });
+  const measuredProject = { ...project, mediaInfo, durationSec, timebase };
+  await updateProject(transaction, measuredProject);
   if (!exceedsDurationLimit(durationSec)) {
-    await enqueueMediaAnalysis(transaction, queue, project.id, mediaInfo);
+    await enqueueMediaAnalysis(transaction, queue, measuredProject, mediaInfo);
   }
 }
 

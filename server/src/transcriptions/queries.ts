@@ -74,14 +74,6 @@ export async function deleteTranscription(
   await transaction.query('DELETE FROM transcriptions WHERE id = $1', [transcriptionId]);
 }
 
-export async function countQueuedProjects(database: Queryable, ownerId: string): Promise<number> {
-  const [{ count }] = await database.query<{ count: number }>(
-    `SELECT count(*) FROM projects WHERE owner_id = $1 AND status IN ('queued', 'transcribing')`,
-    [ownerId],
-  );
-  return count;
-}
-
 export function listCheckpoints(
   database: Queryable,
   transcriptionId: string,

@@ -8,12 +8,12 @@ import { ApiError } from '../http/api-error.ts';
 import { assertProjectStatus, authorizeProjects } from '../projects/access.ts';
 import { isUploadComplete, type ProjectRecord } from '../projects/project-record.ts';
 import { acquireProjectLock, updateProject } from '../projects/queries.ts';
-import { getMediaJobTimeoutSec } from '../queue/job.ts';
+import { getMediaJobOptions } from '../queue/job.ts';
 import type { Queue } from '../queue/queue.ts';
 import { getCapability } from '../server-info/queries.ts';
 import { transcriptionJob } from './job.ts';
 import { exceedsDurationLimit } from './measurement.ts';
-import { countQueuedProjects, getTranscription, insertTranscription } from './queries.ts';
+import { getTranscription, insertTranscription } from './queries.ts';
 import type { TranscriptionOrder } from './schemas.ts';
 import { getTranscribedDurationSec } from './transcribed-ranges.ts';
 
@@ -73,11 +73,7 @@ export async function enqueueTranscription(
 ): Promise<void> {
   const transcription = await getTranscription(transaction, project.id);
   const data = { projectId: project.id, transcriptionId: transcription.id };
-  await queue.enqueue(transaction, transcriptionJob, data, {
-    // Every user's first job runs before anyone's second, so one batch cannot starve other users.
-    priority: -(await countQueuedProjects(transaction, project.ownerId)),
-    expireInSeconds: getMediaJobTimeoutSec(project.durationSec),
-  });
+  await queue.enqueue(transaction, transcriptionJob, data, getMediaJobOptions(project));
   await updateProject(transaction, { ...project, status: 'queued', failureReason: null });
 }
 

@@ -46,15 +46,6 @@ export function listRuns(database: Queryable, projectId: string): Promise<Transl
   return database.query(sql, [projectId]);
 }
 
-export async function countOwnerRuns(database: Queryable, ownerId: string): Promise<number> {
-  const [{ count }] = await database.query<{ count: number }>(
-    `SELECT count(*) FROM translation_runs JOIN projects ON projects.id = project_id
-     WHERE owner_id = $1`,
-    [ownerId],
-  );
-  return count;
-}
-
 /** Takes over the run from any earlier attempt. Returns undefined if it has ended. */
 export async function incrementRunAttempt(
   transaction: Transaction,

@@ -12,7 +12,7 @@ import {
   lockAuthorizedProject,
 } from '../projects/access.ts';
 import type { ProjectRecord } from '../projects/project-record.ts';
-import { getMediaJobTimeoutSec } from '../queue/job.ts';
+import { getMediaJobOptions } from '../queue/job.ts';
 import type { Queue } from '../queue/queue.ts';
 import { getCapability } from '../server-info/queries.ts';
 import { writeRows } from '../sync/write-rows.ts';
@@ -22,7 +22,7 @@ import { translationJob } from './job.ts';
 import { planOutdatedParagraphs } from './plan.ts';
 import { listReadyTranslations, listTranslations } from './queries.ts';
 import { updateTranslation } from './rows.ts';
-import { countOwnerRuns, insertRun, type NewRun } from './run-queries.ts';
+import { insertRun, type NewRun } from './run-queries.ts';
 import type { RefreshRequest, TranslationOrder } from './schemas.ts';
 
 export async function listTargetLanguages(
@@ -92,11 +92,7 @@ async function enqueueRun(
   project: ProjectRecord,
   run: NewRun,
 ): Promise<void> {
-  const options = {
-    // Every user's first job runs before anyone's second, so one order cannot starve other users.
-    priority: -(await countOwnerRuns(transaction, project.ownerId)),
-    expireInSeconds: getMediaJobTimeoutSec(project.durationSec),
-  };
+  const options = getMediaJobOptions(project);
   const runId = await insertRun(transaction, project.id, run);
   await queue.enqueue(transaction, translationJob, { projectId: project.id, runId }, options);
 }

@@ -5,6 +5,15 @@ import { onTestFinished } from 'vitest';
 import { probeMedia } from '../../src/ffmpeg/probe.ts';
 import { runProgram } from '../../src/ffmpeg/process.ts';
 
+/** Three seconds at 23.976 fps, with cuts at frames 30 and 47. */
+export const THREE_SHOTS = [
+  'testsrc2=s=160x90:r=24000/1001,trim=end_frame=30[first]',
+  'smptebars=s=160x90:r=24000/1001,trim=end_frame=17[second]',
+  'testsrc=s=160x90:r=24000/1001,trim=end_frame=25[third]',
+  '[first][second][third]concat=n=3',
+  'sine=d=3',
+].join(';');
+
 /** Returns a path in a directory that is removed when the current test finishes. */
 export function createTemporaryPath(fileName: string) {
   const directory = mkdtempSync(join(tmpdir(), 'cuefinch-analysis-'));
