@@ -1,7 +1,10 @@
+import ipaddr from 'ipaddr.js';
 import { enforceRateLimit, type RateLimit } from '../http/rate-limit.ts';
 import type { Route } from '../http/route.ts';
 
 const HOUR_SEC = 3600;
+/** Providers commonly give one subscriber a network of this size. */
+const IPV6_PREFIX_LENGTH = 56;
 
 // These limits are counted for each email, whether or not it has an account.
 export const PASSWORD_ATTEMPT_LIMIT: RateLimit = {
@@ -20,7 +23,14 @@ export const CODE_REQUEST_LIMIT: RateLimit = {
   windowSec: HOUR_SEC,
 };
 
-/** Returns `route` with a limit on the requests from each IP address. */
+/** Returns the IPv4 address or the IPv6 network. A proxy may forward text that is neither. */
+export function getSubscriberKey(address: string): string {
+  if (!ipaddr.IPv6.isValid(address) || ipaddr.IPv6.parse(address).isIPv4MappedAddress())
+    return address;
+  return ipaddr.IPv6.networkAddressFromCIDR(`${address}/${IPV6_PREFIX_LENGTH}`).toString();
+}
+
+/** Returns `route` with a limit on the requests from each IPv4 address and IPv6 network. */
 export function addAddressRateLimit(route: Route): Route {
   return {
     ...route,
@@ -31,7 +41,7 @@ export function addAddressRateLimit(route: Route): Route {
         maxAttemptCount: authPolicy.maxRequestsPerHour,
         windowSec: HOUR_SEC,
       };
-      await enforceRateLimit(database, limit, input.request.ip ?? '');
+      await enforceRateLimit(database, limit, getSubscriberKey(input.request.ip ?? ''));
       return route.handle(input, dependencies);
     },
   };

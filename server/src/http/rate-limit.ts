@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Database } from '../database/database.ts';
 import { ApiError } from './api-error.ts';
@@ -28,7 +28,7 @@ function createLimiter(database: Database, limit: RateLimit): RateLimiterPostgre
 
 /** Keeps emails and IP addresses out of the table, and keys within the column's length. */
 function hashKey(key: string): string {
-  return createHash('sha256').update(key).digest('base64url');
+  return hash('sha256', key, 'base64url');
 }
 
 /**

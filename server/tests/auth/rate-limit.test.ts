@@ -1,4 +1,5 @@
 import { afterAll, expect, it } from 'vitest';
+import { getSubscriberKey } from '../../src/auth/rate-limits.ts';
 import { enforceRateLimit } from '../../src/http/rate-limit.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { createEmail, sendSignUp, signUp } from './support/accounts.ts';
@@ -13,6 +14,16 @@ it('refuses a third sign-up from one IP address', async () => {
     code: 'rate_limited',
     details: { retryAfterMinutes: 60 },
   });
+});
+
+it.each([
+  ['2001:db8:1:2aa::1', '2001:db8:1:200::'],
+  ['2001:db8:1:2bb:1:2:3:4', '2001:db8:1:200::'],
+  ['::ffff:192.0.2.7', '::ffff:192.0.2.7'],
+  ['192.0.2.7', '192.0.2.7'],
+  ['unknown', 'unknown'],
+])('counts requests from %s under %s', (address, expectedKey) => {
+  expect(getSubscriberKey(address)).toBe(expectedKey);
 });
 
 it('admits exactly maxAttemptCount of 20 concurrent attempts', async () => {
