@@ -11,8 +11,18 @@ const proofSchema = z.object({
   purchasedAtMs: z.number().default(Date.now),
 });
 
-function readReceipt({ productId, proof }: Receipt): PurchaseReport {
-  const { transactionId, userId, purchasedAtMs } = proofSchema.parse(JSON.parse(proof));
+function parseProof(proof: string): z.infer<typeof proofSchema> | null {
+  try {
+    return proofSchema.parse(JSON.parse(proof));
+  } catch {
+    return null;
+  }
+}
+
+function readReceipt({ productId, proof }: Receipt): PurchaseReport | null {
+  const purchase = parseProof(proof);
+  if (!purchase) return null;
+  const { transactionId, userId, purchasedAtMs } = purchase;
   const report = {
     transactionId,
     productId,

@@ -11,7 +11,9 @@ export const textSchema = z
 
 export const emailSchema = z.string().trim().toLowerCase().pipe(z.email().max(MAX_EMAIL_LENGTH));
 
-export const timestampSchema = z.iso.datetime();
+export const timestampSchema = z.iso
+  .datetime()
+  .refine((text) => !text.startsWith('0000'), 'PostgreSQL has no year 0000');
 
 export const languageSchema = z
   .string()

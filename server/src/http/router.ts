@@ -1,11 +1,26 @@
 import { promisify } from 'node:util';
-import express, { Router, type RequestHandler, type Response } from 'express';
+import express, { Router, type Request, type RequestHandler, type Response } from 'express';
+import type { z } from 'zod';
 import { authenticateRequest } from '../auth/sessions.ts';
 import type { Dependencies } from '../dependencies.ts';
+import { ApiError } from './api-error.ts';
 import { binaryBodySchema, parseInput, type Route } from './route.ts';
 import { SerializedJson } from './serialized-json.ts';
 
 const DEFAULT_MAX_BODY_SIZE_BYTES = 1_000_000;
+const MAX_DESCRIBED_BODY_SIZE_BYTES = 32_000;
+
+/**
+ * `parseInput` describes every invalid item, which for a large body can exhaust the memory.
+ * `validate` stops at the first.
+ */
+function parseBody(schema: z.ZodType, request: Request): unknown {
+  const isSmall = Number(request.get('content-length')) <= MAX_DESCRIBED_BODY_SIZE_BYTES;
+  if (!isSmall && !schema.validate(request.body)) {
+    throw new ApiError(400, 'invalid_request', "The body does not match the route's schema");
+  }
+  return parseInput(schema, request.body);
+}
 
 function sendJson(response: Response, result: unknown): void {
   const body =
@@ -14,9 +29,9 @@ function sendJson(response: Response, result: unknown): void {
 }
 
 function createRequestHandler(route: Route, dependencies: Dependencies): RequestHandler {
-  const limit = route.maxBodySizeBytes ?? DEFAULT_MAX_BODY_SIZE_BYTES;
+  const options = { limit: route.maxBodySizeBytes ?? DEFAULT_MAX_BODY_SIZE_BYTES, inflate: false };
   const readBody = promisify(
-    route.body === binaryBodySchema ? express.raw({ limit }) : express.json({ limit }),
+    route.body === binaryBodySchema ? express.raw(options) : express.json(options),
   );
 
   return async (request, response) => {
@@ -29,7 +44,7 @@ function createRequestHandler(route: Route, dependencies: Dependencies): Request
     const input = {
       params: route.params && parseInput(route.params, request.params),
       query: route.query && parseInput(route.query, request.query),
-      body: route.body && parseInput(route.body, request.body),
+      body: route.body && parseBody(route.body, request),
     };
     const result = await route.handle({ ...input, session, request, response }, dependencies);
 

@@ -32,5 +32,10 @@ export async function sendStoredFile(
   if (range) {
     response.status(206).set('Content-Range', `bytes ${range.start}-${range.end}/${sizeBytes}`);
   }
+  if (response.req.method === 'HEAD') {
+    stream.destroy();
+    response.end();
+    return;
+  }
   await pipeline(stream, response);
 }

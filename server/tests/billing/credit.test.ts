@@ -46,6 +46,11 @@ describe('a credit order', () => {
   });
 });
 
+it('rejects a malformed receipt of the fake store', async () => {
+  const receipt = { store: 'fake', productId: 'balance_001', proof: 'forged' };
+  expect((await user.api.post('/purchases').send(receipt)).body.error.code).toBe('invalid_receipt');
+});
+
 describe('the ledger', () => {
   it("lists a deleted project's charge and refund, newest first", async () => {
     const projectId = await orderTranscription(user, { durationSec: 19 * 60 });

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { PassThrough } from 'node:stream';
 import { afterAll, afterEach, describe, expect, it, vi } from 'vitest';
 import { runProgram } from '../../src/ffmpeg/process.ts';
 import { createUser, getProject, waitUntil } from '../support/test-client.ts';
@@ -33,6 +34,13 @@ describe('a signed media URL', () => {
       headers: { Range: 'bytes=999999999-' },
     });
     expect(response.status).toBe(416);
+  });
+
+  it('answers HEAD without reading the file', async () => {
+    const { mediaUrl } = await createProject();
+    const endlessStream = new PassThrough();
+    vi.spyOn(server.dependencies.storage, 'createReadStream').mockResolvedValue(endlessStream);
+    expect((await fetch(mediaUrl, { method: 'HEAD' })).status).toBe(200);
   });
 
   it('is not valid for another file', async () => {

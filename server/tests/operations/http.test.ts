@@ -24,6 +24,14 @@ it('is not ready while the storage is missing', async ({ onTestFinished }) => {
   expect(response).toMatchObject({ status: 503, body: { error: { code: 'storage_unavailable' } } });
 });
 
+it('rejects 100,000 invalid items without describing each', async () => {
+  const user = await createUser(server);
+  const response = await user.api
+    .post('/projects')
+    .send({ sourceClipRef: { ranges: Array(100_000).fill(0) } });
+  expect(response.body.error.message).toBe("The body does not match the route's schema");
+});
+
 it('compresses a transcript', async () => {
   const user = await createUser(server);
   const projectId = await server.createReadyProject(user.id);

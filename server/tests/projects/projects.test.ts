@@ -54,6 +54,12 @@ describe('the project list', () => {
     expect(await listTitles(user, { status: 'ready,failed' })).toEqual(['Finished']);
   });
 
+  it('returns 400 for a cursor in the year 0000', async () => {
+    const user = await createUser(server);
+    const cursor = `0000-01-01T00:00:00.000Z_${user.id}`;
+    expect((await user.api.get('/projects').query({ cursor })).status).toBe(400);
+  });
+
   it('continues after the cursor', async () => {
     const user = await createUserWithDrafts(
       Array.from({ length: 32 }, (_, index) => `Clip ${index}`),
