@@ -114,15 +114,21 @@ export async function sumPurchaseEntries(
   return sums;
 }
 
-/** Returns the credit minutes that the user has bought since a purchase, and their price. */
-export async function sumLaterCreditOrders(
+/**
+ * Returns the credit minutes for which the user has paid since a purchase, and their price. They
+ * come from credit orders, and from failed jobs, whose refunds return no money.
+ */
+export async function sumLaterPaidCredit(
   database: Queryable,
   purchaseId: string,
 ): Promise<{ minutes: number; amountCents: number }> {
   const [sums] = await database.query<{ minutes: number; amountCents: number }>(
-    `SELECT coalesce(sum(minutes), 0) AS minutes, coalesce(sum(amount_cents), 0) AS amount_cents
+    `SELECT coalesce(sum(minutes - free_minutes_used), 0) AS minutes,
+            coalesce(sum(amount_cents), 0) AS amount_cents
      FROM charges JOIN purchases USING (user_id)
-     WHERE purchases.id = $1 AND kind = 'credit' AND charges.created_at >= purchases.created_at`,
+     LEFT JOIN ledger_entries AS refunds ON refunds.charge_id = charges.id AND refunds.kind = 'refund'
+     WHERE purchases.id = $1 AND charges.created_at >= purchases.created_at
+       AND (charges.kind = 'credit' OR refunds.balance_cents = 0)`,
     [purchaseId],
   );
   return sums;

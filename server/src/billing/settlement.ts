@@ -3,7 +3,7 @@ import { getBalances, lockAccount, postLedgerEntry } from './account-queries.ts'
 import {
   markPurchaseCredited,
   markPurchaseReversed,
-  sumLaterCreditOrders,
+  sumLaterPaidCredit,
   sumPurchaseEntries,
   type Purchase,
 } from './purchase-queries.ts';
@@ -32,10 +32,14 @@ async function findConvertedMinutes(
   spentCents: number,
   availableMinutes: number,
 ): Promise<{ minutes: number; cents: number }> {
-  const orders = await sumLaterCreditOrders(transaction, purchaseId);
-  if (orders.amountCents === 0) return { minutes: 0, cents: 0 };
-  const ratePerMin = orders.amountCents / orders.minutes;
-  const minutes = Math.min(Math.floor(spentCents / ratePerMin), orders.minutes, availableMinutes);
+  const paidCredit = await sumLaterPaidCredit(transaction, purchaseId);
+  if (paidCredit.amountCents === 0) return { minutes: 0, cents: 0 };
+  const ratePerMin = paidCredit.amountCents / paidCredit.minutes;
+  const minutes = Math.min(
+    Math.floor(spentCents / ratePerMin),
+    paidCredit.minutes,
+    availableMinutes,
+  );
   return { minutes, cents: Math.round(minutes * ratePerMin) };
 }
 

@@ -4,6 +4,8 @@ import {
   getAccount,
   orderTranscription,
   payOrder,
+  submitMedia,
+  waitForTranscription,
   type TestUser,
 } from '../support/test-client.ts';
 import { startTestServer } from '../support/test-server.ts';
@@ -158,6 +160,14 @@ describe('a store refund', () => {
   it('debits the credit minutes that the purchase paid for', async () => {
     const transaction = await redeemTransaction();
     await payOrder(user, '/credit', { minutes: 20 });
+    await sendRefund(server, transaction);
+    expect((await getAccount(user)).creditMinutes).toBe(15);
+  });
+
+  it('debits the credit minutes that a failed job returned for the purchase', async () => {
+    const transaction = await redeemTransaction();
+    const projectId = await submitMedia(user, Buffer.from('not media'), { durationSec: 35 * 60 });
+    await waitForTranscription(user, projectId);
     await sendRefund(server, transaction);
     expect((await getAccount(user)).creditMinutes).toBe(15);
   });
