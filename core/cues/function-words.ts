@@ -7,6 +7,10 @@ interface FunctionWords {
   conjunctions: ReadonlySet<string>;
   /** Subject pronouns, auxiliaries, negations and modifiers, whose bond is weaker. */
   modifiers: ReadonlySet<string>;
+  /** Pronouns that belong with the next word only as its subject, as in "it is". */
+  ambiguousPronouns: ReadonlySet<string>;
+  /** The prepositions that also belong with the word before them, as in "uses of cash". */
+  genitives: ReadonlySet<string>;
 }
 
 export function parseWordList(wordList = ''): ReadonlySet<string> {
@@ -19,10 +23,22 @@ function parseFunctionWords(lists: Partial<Record<keyof FunctionWords, string>>)
     prepositions: parseWordList(lists.prepositions),
     conjunctions: parseWordList(lists.conjunctions),
     modifiers: parseWordList(lists.modifiers),
+    ambiguousPronouns: parseWordList(lists.ambiguousPronouns),
+    genitives: parseWordList(lists.genitives),
   };
 }
 
 const NO_FUNCTION_WORDS = parseFunctionWords({});
+
+/** In simplified and traditional characters. */
+const CHINESE_FUNCTION_WORDS = parseFunctionWords({
+  prepositions:
+    '在 从 從 向 对 對 把 被 给 給 为 為 为了 為了 以 由 于 於 关于 關於 对于 對於 通过 通過 根据 根據',
+  conjunctions: `和 与 與 及 以及 或 或者 但 但是 而 而且 并 並 并且 並且 因为 因為 由于 由於 所以 因此
+    如果 虽然 雖然 然后 然後`,
+  modifiers:
+    '不 没 沒 很 更 最 非常 这 這 那 这个 這個 这些 這些 那些 一个 一個 一些 每 将 將 会 會',
+});
 
 const FUNCTION_WORDS_BY_LANGUAGE: Partial<Record<string, FunctionWords>> = {
   ar: parseFunctionWords({
@@ -54,16 +70,20 @@ const FUNCTION_WORDS_BY_LANGUAGE: Partial<Record<string, FunctionWords>> = {
   en: parseFunctionWords({
     determiners: 'a an the my your his her its our their every',
     prepositions: `about above across after against along among around as at before behind below
-      between beyond by despite during for from in including into like near of on onto over per
-      since than through throughout to toward towards under until upon versus via with within
-      without`,
+      beneath beside between beyond by despite during except for from in including inside into like
+      near of on onto outside over per regarding since than through throughout till to toward
+      towards under unlike until upon versus via with within without`,
     conjunctions: `and or but nor so yet because although though while whereas if unless whether
-      when where that which who whom whose what how why`,
-    modifiers: `i we he she they am is are was were be been being has have had do does did will
-      would can could shall should may might must not no very more most this these those some any
-      each i'm i've i'll i'd we're we've we'll we'd they're you're it's there's don't doesn't
-      didn't can't won't first second third fourth last next new other approximately kind sort lot
-      couple going due able always`,
+      when where that which who whom whose what how why even`,
+    modifiers: `i we he she they am is are was were be been being has have had do does did
+      will would can could shall should may might must not no very more most less this these those
+      some any each all both another many such i'm i've i'll i'd we're we've we'll we'd they're
+      they've they'll you're you've you'll he's she's it's that's there's don't doesn't didn't isn't
+      aren't wasn't weren't hasn't haven't can't won't wouldn't couldn't first second third fourth
+      last next new other approximately kind sort lot bit little couple going gonna due able always
+      never just only really quite`,
+    ambiguousPronouns: 'it you there',
+    genitives: 'of',
   }),
   es: parseFunctionWords({
     determiners: `el la los las lo un una unos unas mi mis tu tus su sus nuestro nuestra nuestros
@@ -71,8 +91,10 @@ const FUNCTION_WORDS_BY_LANGUAGE: Partial<Record<string, FunctionWords>> = {
     prepositions: `a al ante bajo con contra de del desde durante en entre hacia hasta para por
       según sin sobre tras`,
     conjunctions: 'y e o u ni pero sino que porque aunque si cuando mientras donde como',
-    modifiers:
-      'yo me te se le les nos no muy más es son ha han he está están este esta estos estas',
+    modifiers: `yo me te se le les nos no muy más tan es son ha has han he hemos había haber está
+      están estamos va vas van voy vamos este esta estos estas ese esa esos esas todo toda todos
+      todas otro otra otros otras gran`,
+    genitives: 'de del',
   }),
   fi: parseFunctionWords({
     determiners: 'minun sinun hänen meidän teidän heidän',
@@ -87,6 +109,7 @@ const FUNCTION_WORDS_BY_LANGUAGE: Partial<Record<string, FunctionWords>> = {
       sans sous sur vers`,
     conjunctions: `et ou mais donc ni car que qui dont où parce si quand lorsque comme puisque qu'il`,
     modifiers: `je tu il elle on nous vous ils elles ne se me te très plus est sont a ont j'ai c'est`,
+    genitives: "de du d'un d'une",
   }),
   he: parseFunctionWords({
     prepositions: 'של את על עם אל בין לפני אחרי בלי עד',
@@ -100,6 +123,7 @@ const FUNCTION_WORDS_BY_LANGUAGE: Partial<Record<string, FunctionWords>> = {
       in nel nella nei nelle per senza su sul sulla tra`,
     conjunctions: 'e ed o ma però che perché se quando mentre dove come',
     modifiers: 'io tu noi mi ti si ci non molto più è sono ha hanno ho questo questa',
+    genitives: 'di del dello della dei degli delle',
   }),
   nl: parseFunctionWords({
     determiners: 'de het een mijn jouw uw haar onze hun elke meneer mevrouw',
@@ -107,6 +131,7 @@ const FUNCTION_WORDS_BY_LANGUAGE: Partial<Record<string, FunctionWords>> = {
       'aan bij door in met na naar om onder op over te tegen tot tussen uit van voor zonder',
     conjunctions: 'en of maar want dus dat die omdat als toen terwijl hoewel waar',
     modifiers: 'ik jij hij wij we ze is zijn heeft hebben heel zeer deze dit',
+    genitives: 'van',
   }),
   pt: parseFunctionWords({
     determiners: `o a os as um uma uns umas meu minha meus minhas teu tua seu sua seus suas nosso
@@ -115,6 +140,7 @@ const FUNCTION_WORDS_BY_LANGUAGE: Partial<Record<string, FunctionWords>> = {
       para pela pelo por sem sobre`,
     conjunctions: 'e ou mas nem que porque embora se quando enquanto onde como',
     modifiers: 'eu ele ela nós eles me não muito mais é são foi tem está este esta',
+    genitives: 'da das de do dos',
   }),
   ru: parseFunctionWords({
     determiners: 'мой моя моё мои твой твоя наш наша наше наши ваш ваша ваши свой свою свои',
@@ -130,6 +156,8 @@ const FUNCTION_WORDS_BY_LANGUAGE: Partial<Record<string, FunctionWords>> = {
     conjunctions: 'och eller men att eftersom när som medan fast än',
     modifiers: 'jag du han hon vi de det är var har hade kan ska vill mycket',
   }),
+  'zh-Hans': CHINESE_FUNCTION_WORDS,
+  'zh-Hant': CHINESE_FUNCTION_WORDS,
 };
 
 export function getFunctionWords(language: string): FunctionWords {

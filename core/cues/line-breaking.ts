@@ -1,6 +1,6 @@
 import { LINES_PER_CUE_RANGE } from '../limits.ts';
 import type { SubtitleStyle } from '../model.ts';
-import { BREAK_COSTS, getBreakCost } from './break-costs.ts';
+import { BREAK_COSTS, listBreakCosts } from './break-costs.ts';
 import { getTextWidth } from './text-width.ts';
 import { joinTokens, tokenizeText, type Token } from './tokens.ts';
 
@@ -8,6 +8,10 @@ import { joinTokens, tokenizeText, type Token } from './tokens.ts';
 const IMBALANCE_COST = 90;
 /** Breaks ties in favour of a shorter upper line, which covers less of the picture. */
 const TOP_HEAVY_COST = 0.5;
+/** An orphan is a clause's start or end that a break cuts off, up to this share of a line. */
+const MAX_ORPHAN_RATIO = 0.4;
+/** The cost of the narrowest orphan; it falls linearly with the width. */
+const ORPHAN_COST = 24;
 
 /** Token positions as if all tokens were on one line. Each array is indexed by token. */
 export interface TokenMetrics {
@@ -26,6 +30,30 @@ interface Layout {
 
 const IMPOSSIBLE_LAYOUT: Layout = { cost: Infinity, lineEnds: [] };
 
+/** Returns the width of tokens `[start, end)` on one line. */
+export function getRunWidth(metrics: TokenMetrics, start: number, end: number): number {
+  return metrics.endColumns[end - 1] - metrics.startColumns[start];
+}
+
+/** Returns `metrics.breakCosts`, raised for the breaks that leave an orphan. */
+function addOrphanCosts(metrics: TokenMetrics): number[] {
+  const costs = [...metrics.breakCosts];
+  const maxOrphanWidth = MAX_ORPHAN_RATIO * metrics.maxLineWidth;
+  let clauseStart = 0;
+  for (let clauseEnd = 1; clauseEnd <= costs.length; clauseEnd++) {
+    if (costs[clauseEnd - 1] > BREAK_COSTS.afterClause) continue;
+    for (let index = clauseStart + 1; index < clauseEnd; index++) {
+      const width = Math.min(
+        getRunWidth(metrics, clauseStart, index),
+        getRunWidth(metrics, index, clauseEnd),
+      );
+      costs[index - 1] += ORPHAN_COST * Math.max(0, 1 - width / maxOrphanWidth);
+    }
+    clauseStart = clauseEnd;
+  }
+  return costs;
+}
+
 export function measureTokens(
   tokens: readonly Token[],
   language: string,
@@ -39,17 +67,9 @@ export function measureTokens(
     column += separator.length + getTextWidth(text);
     endColumns.push(column);
   }
-  const breakCosts = tokens.map((token, index) =>
-    index + 1 < tokens.length
-      ? getBreakCost(token, tokens[index + 1], language)
-      : BREAK_COSTS.afterSentence,
-  );
-  return { startColumns, endColumns, breakCosts, maxLineWidth: style.maxCharsPerLine };
-}
-
-/** Returns the width of tokens `[start, end)` on one line. */
-export function getRunWidth(metrics: TokenMetrics, start: number, end: number): number {
-  return metrics.endColumns[end - 1] - metrics.startColumns[start];
+  const breakCosts = listBreakCosts(tokens, language);
+  const metrics = { startColumns, endColumns, breakCosts, maxLineWidth: style.maxCharsPerLine };
+  return { ...metrics, breakCosts: addOrphanCosts(metrics) };
 }
 
 function isInsideWord(metrics: TokenMetrics, index: number): boolean {

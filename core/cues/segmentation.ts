@@ -1,106 +1,76 @@
 /** Chooses cue boundaries by dynamic programming, as Knuth and Plass choose line breaks. */
-import { convertFrameToSeconds, countFrames } from '../frames.ts';
-import { BREAK_COSTS } from './break-costs.ts';
+import { countFrames } from '../frames.ts';
+import { getTextCost, getTimingCost, listRunningTotals, type CostInput } from './cue-costs.ts';
+import { countLines, findBestLayout, measureTokens } from './line-breaking.ts';
 import {
-  countLines,
-  findBestLayout,
-  getRunWidth,
-  measureTokens,
-  type TokenMetrics,
-} from './line-breaking.ts';
+  createFixedWindow,
+  findNextStartFrame,
+  getStartWindow,
+  type StartWindow,
+} from './start-adjustment.ts';
 import {
   getMaxDurationFrames,
+  getMinReadableFrames,
   getReadingFrames,
   MIN_GAP_FRAMES,
   type CueContext,
 } from './style.ts';
-import { countCharacters } from './text-width.ts';
 import { getMaxExtensionFrames, snapStartFrame } from './timing.ts';
 import type { TimedToken } from './tokens.ts';
 
 /** No cue spans a longer silence. */
 const MAX_PAUSE_SEC = 1.5;
-/** A shorter silence inside a cue has no cost. */
-const NEGLIGIBLE_PAUSE_SEC = 0.25;
-/** The share of a cue's capacity that leaves room for a longer translation. */
-const PREFERRED_FILL_RATIO = 0.75;
 
-// On the scale of BREAK_COSTS.
-const CUE_COST = 8;
-const CUE_BREAK_WEIGHT = 1.5;
-const OVERFILL_COST = 200;
-const PAUSE_COST_PER_SEC = 20;
-const WHOLE_SENTENCES_COST = 12;
-const PARTIAL_SENTENCE_COST = 40;
-const TOO_SHORT_COST = 70;
-const TOO_FAST_COST = 25;
-const MISSING_READING_COST_PER_SEC = 30;
-
-interface SegmentationInput {
+interface SegmentationInput extends CostInput {
   tokens: readonly TimedToken[];
-  metrics: TokenMetrics;
-  /** The number of characters before each token, and then the total. */
-  characterOffsets: number[];
-  /** The start frame of a cue that begins with each token, and then that of the following cue. */
-  startFrames: number[];
-  context: CueContext;
+  /** The window of a cue that begins with each token, and then that of the following cue. */
+  startWindows: StartWindow[];
 }
 
-function getTimingCost(input: SegmentationInput, start: number, end: number): number {
-  const { tokens, characterOffsets, startFrames, context } = input;
+/** A division of tokens `[0, end)` into cues, as a linked list with one node for each cue. */
+interface Segmentation {
+  end: number;
+  cost: number;
+  /** The earliest frame at which the next cue can start. */
+  nextStartFrame: number;
+  previous: Segmentation | null;
+}
+
+/** Returns `previous` followed by a cue that ends at token `end`, with that cue's timing cost. */
+function appendCue(input: SegmentationInput, previous: Segmentation, end: number): Segmentation {
+  const { tokens, totals, startWindows, context } = input;
+  const { end: start, nextStartFrame: startFrame } = previous;
+  const characterCount =
+    totals[end].characterCount - totals[start].characterCount - tokens[start].separator.length;
+  const requiredFrames = getMinReadableFrames(characterCount, context);
   const latestEndFrame = Math.min(
-    startFrames[end] - MIN_GAP_FRAMES,
+    startWindows[end].maxFrame - MIN_GAP_FRAMES,
     tokens[end - 1].endFrame + getMaxExtensionFrames(context.frameRate),
   );
-  const availableFrames = latestEndFrame - startFrames[start];
-  const characterCount =
-    characterOffsets[end] - characterOffsets[start] - tokens[start].separator.length;
-  const missingFrames = getReadingFrames(characterCount, context) - availableFrames;
-  const missingSec = convertFrameToSeconds(missingFrames, context.frameRate);
-  return (
-    (availableFrames < context.style.minDurationFrames ? TOO_SHORT_COST : 0) +
-    (missingSec > 0 ? TOO_FAST_COST + MISSING_READING_COST_PER_SEC * missingSec : 0)
-  );
+  const unshiftedFrames =
+    startWindows[end].preferredFrame - MIN_GAP_FRAMES - startWindows[start].preferredFrame;
+  const durations = { requiredFrames, unshiftedFrames, maxFrames: latestEndFrame - startFrame };
+  return {
+    end,
+    previous,
+    cost: previous.cost + getTimingCost(input, durations),
+    nextStartFrame: findNextStartFrame(startFrame, requiredFrames, startWindows[end], context),
+  };
 }
 
-function isSentenceStart(metrics: TokenMetrics, index: number): boolean {
-  return index === 0 || metrics.breakCosts[index - 1] === BREAK_COSTS.afterSentence;
+function dominates(first: Segmentation, second: Segmentation): boolean {
+  return first.cost <= second.cost && first.nextStartFrame <= second.nextStartFrame;
 }
 
-/** Returns the cost of the pauses and sentence boundaries inside tokens `[start, end)`. */
-function getInteriorCost(input: SegmentationInput, start: number, end: number): number {
-  const { tokens, metrics, context } = input;
-  const sentenceCost =
-    isSentenceStart(metrics, start) && isSentenceStart(metrics, end)
-      ? WHOLE_SENTENCES_COST
-      : PARTIAL_SENTENCE_COST;
-  let cost = 0;
-  for (let index = start + 1; index < end; index++) {
-    const pauseFrames = tokens[index].startFrame - tokens[index - 1].endFrame;
-    const pauseSec = convertFrameToSeconds(pauseFrames, context.frameRate);
-    cost += PAUSE_COST_PER_SEC * Math.max(0, pauseSec - NEGLIGIBLE_PAUSE_SEC);
-    if (isSentenceStart(metrics, index)) cost += sentenceCost;
-  }
-  return cost;
-}
-
-/** Returns the cost of a cue of tokens `[start, end)`, apart from that of its line breaks. */
-function getCueCost(input: SegmentationInput, start: number, end: number): number {
-  const { maxCharsPerLine, maxLines } = input.context.style;
-  const fillRatio = getRunWidth(input.metrics, start, end) / (maxCharsPerLine * maxLines);
-  return (
-    CUE_COST +
-    CUE_BREAK_WEIGHT * input.metrics.breakCosts[end - 1] +
-    OVERFILL_COST * Math.max(0, fillRatio - PREFERRED_FILL_RATIO) +
-    getTimingCost(input, start, end) +
-    getInteriorCost(input, start, end)
-  );
+function isDominated(candidate: Segmentation, front: readonly Segmentation[]): boolean {
+  return front.some((other) => dominates(other, candidate));
 }
 
 function exceedsLimits(input: SegmentationInput, start: number, end: number): boolean {
-  const { tokens, metrics, startFrames, context } = input;
+  const { tokens, metrics, startWindows, context } = input;
+  const durationFrames = tokens[end - 1].endFrame - startWindows[start].preferredFrame;
   return (
-    tokens[end - 1].endFrame - startFrames[start] > getMaxDurationFrames(context.frameRate) ||
+    durationFrames > getMaxDurationFrames(context.frameRate) ||
     countLines(metrics, start, end) > context.style.maxLines
   );
 }
@@ -118,25 +88,77 @@ function findEarliestStart(input: SegmentationInput, minStart: number, end: numb
   return start;
 }
 
-/** Returns, for each end index, the start of the last cue in the cheapest segmentation up to it. */
-function findBestStarts(input: SegmentationInput): number[] {
-  const { tokens, metrics } = input;
-  const bestCosts = [0];
-  const bestStarts = [0];
-  let earliestStart = 0;
-  for (let end = 1; end <= tokens.length; end++) {
-    earliestStart = findEarliestStart(input, earliestStart, end);
-    bestCosts[end] = Infinity;
-    for (let start = end - 1; start >= earliestStart; start--) {
-      const lowerBound = bestCosts[start] + getCueCost(input, start, end);
-      if (lowerBound >= bestCosts[end]) continue;
-      const layout = findBestLayout(metrics, start, end, countLines(metrics, start, end));
-      if (lowerBound + layout.cost >= bestCosts[end]) continue;
-      bestCosts[end] = lowerBound + layout.cost;
-      bestStarts[end] = start;
+/**
+ * Returns the Pareto front of the segmentations of tokens `[0, end)`, because a costlier one can
+ * leave the next cue more time. `fronts` has the front of every lower `end`.
+ */
+function findFront(
+  input: SegmentationInput,
+  fronts: readonly Segmentation[][],
+  earliestStart: number,
+  end: number,
+): Segmentation[] {
+  const { metrics } = input;
+  let front: Segmentation[] = [];
+  for (let start = end - 1; start >= earliestStart; start--) {
+    const textCost = getTextCost(input, start, end);
+    let layoutCost: number | undefined;
+    for (const previous of fronts[start]) {
+      const candidate = appendCue(input, previous, end);
+      candidate.cost += textCost;
+      // Most candidates are rejected before the layout search, which is slow.
+      if (isDominated(candidate, front)) continue;
+      layoutCost ??= findBestLayout(metrics, start, end, countLines(metrics, start, end)).cost;
+      candidate.cost += layoutCost;
+      if (isDominated(candidate, front)) continue;
+      front = [...front.filter((other) => !dominates(candidate, other)), candidate];
     }
   }
-  return bestStarts;
+  return front;
+}
+
+function findBestSegmentation(input: SegmentationInput): Segmentation {
+  const nextStartFrame = input.startWindows[0].minFrame;
+  const fronts: Segmentation[][] = [[{ end: 0, cost: 0, nextStartFrame, previous: null }]];
+  let earliestStart = 0;
+  for (let end = 1; end <= input.tokens.length; end++) {
+    earliestStart = findEarliestStart(input, earliestStart, end);
+    fronts.push(findFront(input, fronts, earliestStart, end));
+  }
+  return fronts[input.tokens.length].reduce((best, other) =>
+    other.cost < best.cost ? other : best,
+  );
+}
+
+/** Returns the frames in which `tokens` are spoken, with the pauses that a cue can span. */
+function sumSpeechFrames(tokens: readonly TimedToken[], { frameRate }: CueContext): number {
+  const maxPauseFrames = countFrames(MAX_PAUSE_SEC, frameRate);
+  return tokens.reduce((sum, { startFrame, endFrame }, index) => {
+    const nextStartFrame = tokens.at(index + 1)?.startFrame ?? Infinity;
+    return sum + Math.min(endFrame + maxPauseFrames, nextStartFrame) - startFrame;
+  }, 0);
+}
+
+function createInput(
+  tokens: readonly TimedToken[],
+  maxEndFrame: number,
+  context: CueContext,
+): SegmentationInput {
+  const metrics = measureTokens(tokens, context.language, context.style);
+  const totals = listRunningTotals(tokens, metrics, context);
+  const startWindows = tokens.map(({ startFrame }) =>
+    getStartWindow(snapStartFrame(startFrame, context), 0, context),
+  );
+  startWindows.push(createFixedWindow(maxEndFrame + MIN_GAP_FRAMES));
+  const readingFrames = getReadingFrames(totals[tokens.length].characterCount, context);
+  return {
+    tokens,
+    metrics,
+    totals,
+    startWindows,
+    isReadingSpeedAttainable: readingFrames <= sumSpeechFrames(tokens, context),
+    context,
+  };
 }
 
 /** Partitions `tokens` into one group per cue. The last cue must end by `maxEndFrame`. */
@@ -145,18 +167,10 @@ export function groupTokens(
   maxEndFrame: number,
   context: CueContext,
 ): TimedToken[][] {
-  const characterOffsets = [0];
-  tokens.forEach(({ text, separator }, index) => {
-    characterOffsets.push(characterOffsets[index] + separator.length + countCharacters(text));
-  });
-  const startFrames = tokens.map((token) => snapStartFrame(token.startFrame, context));
-  startFrames.push(maxEndFrame + MIN_GAP_FRAMES);
-  const metrics = measureTokens(tokens, context.language, context.style);
-  const bestStarts = findBestStarts({ tokens, metrics, characterOffsets, startFrames, context });
-
   const groups: TimedToken[][] = [];
-  for (let end = tokens.length; end > 0; end = bestStarts[end]) {
-    groups.push(tokens.slice(bestStarts[end], end));
+  const best = findBestSegmentation(createInput(tokens, maxEndFrame, context));
+  for (let node = best; node.previous; node = node.previous) {
+    groups.push(tokens.slice(node.previous.end, node.end));
   }
   return groups.reverse();
 }

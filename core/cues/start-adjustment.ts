@@ -8,10 +8,13 @@ import { getRequiredFrames } from './timing.ts';
 
 /** How far a cue's start may move from its speech. */
 const MAX_START_SHIFT_SEC = 1 / 3;
+/** The share of its reading time that a cue keeps when it cannot have all of it. */
+const MIN_READING_TIME_RATIO = 2 / 3;
 
-/** The inclusive bounds of a cue's start frame. */
-interface StartWindow {
+/** The inclusive bounds of a cue's start frame, and the frame that it has if it does not move. */
+export interface StartWindow {
   minFrame: number;
+  preferredFrame: number;
   maxFrame: number;
 }
 
@@ -35,39 +38,54 @@ export function staggerOverlappingCues<Item extends CueContent>(
   return staggeredCues;
 }
 
+export function createFixedWindow(frame: number): StartWindow {
+  return { minFrame: frame, preferredFrame: frame, maxFrame: frame };
+}
+
 /** A start near a shot change belongs on it, so it cannot move. */
-function getStartWindow(
-  { startFrame }: FrameRange,
-  bounds: FrameRange,
-  { shotChangeFrames, frameRate }: CueContext,
-): StartWindow {
-  const isNearShotChange =
-    findNearestShotChange(shotChangeFrames, startFrame, getSyncToleranceFrames(frameRate)) !== null;
-  const shiftFrames = isNearShotChange ? 0 : convertSecondsToFrame(MAX_START_SHIFT_SEC, frameRate);
+export function getStartWindow(frame: number, minFrame: number, context: CueContext): StartWindow {
+  const { shotChangeFrames, frameRate } = context;
+  if (findNearestShotChange(shotChangeFrames, frame, getSyncToleranceFrames(frameRate)) !== null) {
+    return createFixedWindow(frame);
+  }
+  const shiftFrames = convertSecondsToFrame(MAX_START_SHIFT_SEC, frameRate);
   return {
-    minFrame: Math.max(bounds.startFrame, startFrame - shiftFrames),
-    maxFrame: startFrame + shiftFrames,
+    minFrame: Math.max(minFrame, frame - shiftFrames),
+    preferredFrame: frame,
+    maxFrame: frame + shiftFrames,
   };
 }
 
 /**
- * Returns the frames to reserve from each cue's start to the next one's, by scheduling every cue
- * as early as it may start. A cue that cannot get its reading time gets its minimum duration, or 0.
+ * Returns the earliest frame in `nextWindow` that leaves a cue at `startFrame` its
+ * `requiredFrames`, or else most of them. If no frame does, the next cue stays with its speech.
  */
+export function findNextStartFrame(
+  startFrame: number,
+  requiredFrames: number,
+  nextWindow: StartWindow,
+  { style }: CueContext,
+): number {
+  const { minFrame, preferredFrame, maxFrame } = nextWindow;
+  const baseFrame = startFrame + MIN_GAP_FRAMES;
+  let frame = baseFrame + requiredFrames;
+  if (frame > maxFrame) frame = baseFrame + Math.ceil(requiredFrames * MIN_READING_TIME_RATIO);
+  if (frame > maxFrame) frame = preferredFrame;
+  return clampFrame(Math.max(frame, baseFrame + style.minDurationFrames), minFrame, maxFrame);
+}
+
+/** Returns the frames from each cue's start to the next one's when each starts as early as it may. */
 function reserveFrames(
   cues: readonly CueContent[],
   windows: readonly StartWindow[],
   context: CueContext,
 ): number[] {
-  let startFrame = windows[0].minFrame;
+  let nextStartFrame = windows[0].minFrame;
   return cues.map(({ text }, index) => {
-    const { minFrame, maxFrame } = windows[index + 1];
-    const reservedFrames =
-      [getRequiredFrames(text, context), context.style.minDurationFrames]
-        .map((durationFrames) => durationFrames + MIN_GAP_FRAMES)
-        .find((frames) => startFrame + frames <= maxFrame) ?? 0;
-    startFrame = Math.max(minFrame, startFrame + reservedFrames);
-    return reservedFrames;
+    const startFrame = nextStartFrame;
+    const requiredFrames = getRequiredFrames(text, context);
+    nextStartFrame = findNextStartFrame(startFrame, requiredFrames, windows[index + 1], context);
+    return Math.min(requiredFrames + MIN_GAP_FRAMES, nextStartFrame - startFrame);
   });
 }
 
@@ -78,8 +96,8 @@ export function redistributeReadingTime(
   context: CueContext,
 ): CueContent[] {
   const followingFrame = bounds.endFrame + MIN_GAP_FRAMES;
-  const windows = cues.map((cue) => getStartWindow(cue, bounds, context));
-  windows.push({ minFrame: followingFrame, maxFrame: followingFrame });
+  const windows = cues.map((cue) => getStartWindow(cue.startFrame, bounds.startFrame, context));
+  windows.push(createFixedWindow(followingFrame));
   const reservedFrames = reserveFrames(cues, windows, context);
 
   const startFrames = [...cues.map((cue) => cue.startFrame), followingFrame];

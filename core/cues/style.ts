@@ -59,6 +59,11 @@ export function getReadingFrames(characterCount: number, context: CueContext): n
   return countFrames(characterCount / getMaxCharsPerSecond(context.language), context.frameRate);
 }
 
+/** Returns the duration that meets both the minimum duration and the reading speed. */
+export function getMinReadableFrames(characterCount: number, context: CueContext): number {
+  return Math.max(context.style.minDurationFrames, getReadingFrames(characterCount, context));
+}
+
 export function getMaxDurationFrames(frameRate: FrameRate): number {
   return convertSecondsToFrame(MAX_DURATION_SEC, frameRate);
 }

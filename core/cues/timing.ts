@@ -5,7 +5,7 @@ import { findNearestShotChange } from './shot-changes.ts';
 import {
   getMaxDurationFrames,
   getMinOpenGapFrames,
-  getReadingFrames,
+  getMinReadableFrames,
   getSyncToleranceFrames,
   MIN_GAP_FRAMES,
   type CueContext,
@@ -34,10 +34,9 @@ export function snapEndFrame(frame: number, { shotChangeFrames, frameRate }: Cue
   return shotChangeFrame === null ? frame : shotChangeFrame - MIN_GAP_FRAMES;
 }
 
-/** Returns the duration that meets both the minimum duration and the reading speed. */
+/** `getMinReadableFrames` of `text`, in which a line break counts as the space that it replaces. */
 export function getRequiredFrames(text: string, context: CueContext): number {
-  const characterCount = countCharacters(joinLines(text, context.language));
-  return Math.max(context.style.minDurationFrames, getReadingFrames(characterCount, context));
+  return getMinReadableFrames(countCharacters(joinLines(text, context.language)), context);
 }
 
 /** Returns strictly ascending start frames, on shot changes where that leaves the cues readable. */

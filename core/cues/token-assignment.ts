@@ -87,7 +87,7 @@ function getBoundaryCost(
     tokens[index].startFrame - tokens[index - 1].endFrame >
       getSyncToleranceFrames(context.frameRate);
   if (isSeparated) return BREAK_COSTS.afterSentence;
-  return getBreakCost(tokens[index - 1], tokens[index], context.language);
+  return getBreakCost(tokens[index - 1].text, tokens[index].text, context.language);
 }
 
 /** Returns true if tokens `[start, end)` fit `freeFrames` and are more than a brief fragment. */

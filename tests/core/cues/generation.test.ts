@@ -41,6 +41,29 @@ it('divides a long sentence at its clause', () => {
   ]);
 });
 
+it('does not separate the last word of a clause from it', () => {
+  const segment = buildSegment(
+    'The first shooting day was a very good day for us, despite rain and unreliable generators.',
+  );
+
+  expect(listTexts(generateCues([segment], buildContext()))).toEqual([
+    'The first shooting day\nwas a very good day for us,',
+    'despite rain and unreliable generators.',
+  ]);
+});
+
+it('leaves a fast cue two thirds of its reading time when the next cue needs time too', () => {
+  const segments = [
+    buildSegment('Extraordinarily uncharacteristic cinematography.'),
+    buildSegment('Wonderfully atmospheric soundtrack.', 34),
+    buildSegment('Thank you very much.', 64),
+  ];
+
+  const [cue] = generateCues(segments, buildContext());
+
+  expect(cue.endFrame).toBe(39);
+});
+
 it.each([
   [3, 2],
   [11, 2],

@@ -36,15 +36,35 @@ it.each([
     42,
     'Dejamos todas las cámaras\nen el coche del director.',
   ],
+  [
+    'before a conjunction of two words',
+    'en',
+    42,
+    'The harbour scene stayed in the cut\neven though nobody liked it much.',
+  ],
+  [
+    'before a subject, not after it',
+    'en',
+    42,
+    'Every editor here says\nthat there is more material coming.',
+  ],
   ['an overlong word at its hyphen', 'de', 20, 'Farbkorrektur-\nArbeitsplatz'],
   ['an overlong word at the line limit', 'de', 20, 'Geschwindigkeitsbegr\nenzungen'],
   ['Chinese after a particle', 'zh-Hans', 20, '昨天导演看了\n这部新电影预告。'],
+  ['Chinese before a conjunction', 'zh-Hans', 20, '他们买相机\n和三脚架送导演。'],
+  ['Chinese outside a foreign name', 'zh-Hans', 20, '我们采访了\n克雷格·哈勒姆。'],
   ['Japanese after a particle', 'ja', 26, '𠮷野さんの新しい映画を\n昨日見ました。'],
 ])('breaks %s', (_, language, maxCharsPerLine, expectedText) => {
   const separator = expectedText.includes(' ') ? ' ' : '';
   const text = expectedText.replace('\n', separator);
 
   expect(breakLines(text, language, buildStyle(maxCharsPerLine))).toBe(expectedText);
+});
+
+it('breaks Thai at its space', () => {
+  expect(breakLines('ฝนตกหนัก เราหยุดถ่ายทำภาพยนตร์', 'th', buildStyle(20))).toBe(
+    'ฝนตกหนัก\nเราหยุดถ่ายทำภาพยนตร์',
+  );
 });
 
 it('keeps French spaced punctuation with its word', () => {
