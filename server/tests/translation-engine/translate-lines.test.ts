@@ -113,6 +113,8 @@ describe('corrections to the model output', () => {
     ['Are you coming?', '¿Vienes?', '¿Vienes?'],
     ['Ana, where are you?', 'Ana, dónde estás?', 'Ana, ¿dónde estás?'],
     ['You came, right?', 'Viniste, verdad?', 'Viniste, ¿verdad?'],
+    ['Listen, do you hear that?', 'Escucha, oyes eso?', 'Escucha, ¿oyes eso?'],
+    ['Are you coming, Ana?', 'Vienes, Ana?', '¿Vienes, Ana?'],
     ['Get out!', 'Fuera.', '¡Fuera!'],
     ['He said, "Go!"', 'Dijo: "Vete".', 'Dijo: "¡Vete!"'],
     ['Chapter one', 'Capítulo uno.', 'Capítulo uno'],
@@ -126,11 +128,15 @@ describe('corrections to the model output', () => {
     );
   });
 
-  it('makes Chinese punctuation full-width, except inside a number', async () => {
-    const translator = createFixedTranslator('好的, 有1,000个?');
+  it.each([
+    ['punctuation outside a number', '好的, 有1,000个?', '好的，有1,000个？'],
+    ['an ellipsis', '也许我可以......', '也许我可以……'],
+    ['parentheses', '按键 (Store 1) 就好。', '按键（Store 1）就好。'],
+  ])('makes %s full-width in Chinese', async (_name, modelOutput, expectedLine) => {
+    const translator = createFixedTranslator(modelOutput);
 
-    expect(
-      await translateLine('Fine, are there 1,000?', { translator, targetLanguage: 'zh-Hans' }),
-    ).toBe('好的，有1,000个？');
+    expect(await translateLine('Fine.', { translator, targetLanguage: 'zh-Hans' })).toBe(
+      expectedLine,
+    );
   });
 });

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { joinWords } from '../../../core/word-joining.ts';
 import { translateTranscript } from '../../src/engines/translation/translate-transcript.ts';
 import { createSegment } from '../formats/support/documents.ts';
 import { createFakeTranslator } from '../support/fake-translator.ts';
@@ -102,6 +103,21 @@ describe('translated segments', () => {
     const { segments } = await translateTranscript(request);
 
     expect(listTexts(segments[0].words)).toEqual(['我们', '喜欢', '电影。']);
+  });
+
+  it('keeps the space between two Thai sentences in the translation', async () => {
+    const request = createRequest({
+      translator: createFakeTranslator({
+        languages: ['en', 'th'],
+        translateSentence: () => 'ฝนตก เราหยุด',
+      }),
+      targetLanguage: 'th',
+      segments: [createSegment('Ana', 0, 'It rained, so we stopped.')],
+    });
+
+    const { segments } = await translateTranscript(request);
+
+    expect(joinWords(segments[0].words, 'th')).toBe('ฝนตก เราหยุด');
   });
 
   it('returns nothing for an empty transcript', async () => {

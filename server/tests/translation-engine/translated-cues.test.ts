@@ -46,11 +46,17 @@ describe('sentences in cues', () => {
   });
 
   it('keeps parts of two sentences in a cue that was merged across them', async () => {
-    const request = createRequest({ cues: createCues('We waited', 'outside. Then rain', 'fell.') });
+    const request = createRequest({
+      cues: createCues('We waited', 'outside. Then heavy rain', 'flooded every street.'),
+    });
 
     const { cues } = await translateTranscript(request);
 
-    expect(listTexts(cues)).toEqual(['We-es waited-es', 'outside-es. Then-es rain-es', 'fell-es.']);
+    expect(listTexts(cues)).toEqual([
+      'We-es waited-es',
+      'outside-es. Then-es heavy-es rain-es',
+      'flooded-es every-es street-es.',
+    ]);
   });
 
   it('orders cues by time before it joins their text', async () => {
@@ -103,6 +109,16 @@ describe('sentences in cues', () => {
     ]);
   });
 
+  it('keeps the space between two Thai sentences in the source', async () => {
+    const translator = createFakeTranslator({ languages: ['th', 'es'] });
+
+    await translateTranscript(
+      createRequest({ translator, sourceLanguage: 'th', cues: createCues('ฝนตก เราหยุด') }),
+    );
+
+    expect(translator.requests[0].sentences).toEqual(['ฝนตก เราหยุด']);
+  });
+
   it('leaves an empty cue in the middle of a sentence empty', async () => {
     const { cues } = await translateTranscript(
       createRequest({ cues: createCues('Good', ' \n', 'night.') }),
@@ -116,18 +132,23 @@ describe('distribution over cues', () => {
   it('splits where the alignment says, rather than in proportion', async () => {
     const alignment = [
       { sourcePosition: 0.2, targetPosition: 0 },
-      { sourcePosition: 0.8, targetPosition: 0.8 },
+      { sourcePosition: 0.8, targetPosition: 0.66 },
     ];
     const translator = {
       ...createFakeTranslator(),
-      translate: async () => [{ text: 'rojo azul gris rosa lila', alignment }],
+      translate: async () => [
+        { text: 'rojo azul gris rosa lila ocre añil cian jade miel vino café', alignment },
+      ],
     };
 
     const { cues } = await translateTranscript(
       createRequest({ translator, cues: createCues('first', 'later') }),
     );
 
-    expect(listTexts(cues)).toEqual(['rojo azul gris rosa', 'lila']);
+    expect(listTexts(cues)).toEqual([
+      'rojo azul gris rosa lila ocre añil cian',
+      'jade miel vino café',
+    ]);
   });
 
   it('moves words to the next cue when that keeps both within the limits', async () => {
@@ -141,6 +162,21 @@ describe('distribution over cues', () => {
     const { cues } = await translateTranscript(request);
 
     expect(listTexts(cues)).toEqual(['rojo azul gris rosa', 'lila ocre añil cian']);
+  });
+
+  it('divides a sentence so that no line within a cue ends with an article', async () => {
+    const translator = createFixedTranslator(
+      'Compramos todas las cámaras digitales de segunda mano ayer.',
+    );
+    const style = { ...ONE_SHORT_LINE, maxLines: 2 };
+    const cues = createCues('We bought all of the digital cameras', 'second-hand yesterday.');
+
+    const result = await translateTranscript(createRequest({ translator, style, cues }));
+
+    expect(listTexts(result.cues)).toEqual([
+      'Compramos\ntodas las cámaras',
+      'digitales de segunda\nmano ayer.',
+    ]);
   });
 
   it('does not end a cue with an article', async () => {

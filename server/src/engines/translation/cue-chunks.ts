@@ -1,9 +1,9 @@
 import { splitLines } from '../../../../core/cues/tokens.ts';
 import { countFrames, findLastStartedIndex } from '../../../../core/frames.ts';
 import type { CueContent, FrameRange, FrameRate } from '../../../../core/model.ts';
-import { splitText } from '../../../../core/text-splitting.ts';
+import { splitWords } from '../../../../core/text-splitting.ts';
 import { getMiddleFrame, sortByStartFrame } from '../../../../core/transcript/word-timing.ts';
-import { joinWords } from '../../../../core/word-joining.ts';
+import { joinWords, type WordText } from '../../../../core/word-joining.ts';
 import { splitWhere } from './partition.ts';
 import { splitChunks } from './sentence-chunks.ts';
 
@@ -34,9 +34,8 @@ export interface CueChunk {
 }
 
 /** A line or a word of `cue`. */
-interface CueFragment {
+interface CueFragment extends WordText {
   cue: SourceCue;
-  text: string;
 }
 
 interface SourceContext {
@@ -78,7 +77,7 @@ function listParts(words: readonly CueFragment[], language: string): ChunkPart[]
 
 function listTurnChunks(turn: readonly CueFragment[], language: string): CueChunk[] {
   const turnWords = turn.flatMap((line) =>
-    splitText(line.text, language).map((text) => ({ cue: line.cue, text })),
+    splitWords(line.text, language).map((word) => ({ ...word, cue: line.cue })),
   );
   return splitChunks(turnWords, language).map((words, index) => ({
     text: joinWords(words, language),

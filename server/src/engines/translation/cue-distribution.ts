@@ -1,6 +1,8 @@
 /** Divides translated chunks among their cues by dynamic programming over the split points. */
+import { CUE_BREAK_WEIGHT } from '../../../../core/cues/break-costs.ts';
 import {
   countLines,
+  findBestLayout,
   getRunWidth,
   measureTokens,
   type TokenMetrics,
@@ -19,7 +21,7 @@ const OVERFLOW_COST = 10_000;
 const EXCESS_LINE_COST = 200;
 const EXCESS_READING_COST_PER_CHARACTER = 0.5;
 /** For each column of a token whose source word is in another cue. */
-const DISPLACEMENT_COST = 2;
+const DISPLACEMENT_COST = 2.5;
 /** The same, for each source character between that word and the cue. */
 const DISPLACEMENT_COST_PER_CHARACTER = 0.1;
 
@@ -57,19 +59,23 @@ function getSourceDistance({ chunk, sourcePosition }: ChunkToken, cue: SourceCue
   );
 }
 
-/** Returns the cost of showing tokens `[start, end)` in `cue`. */
-function getCueCost(
-  { tokens, metrics, context }: DistributionInput,
-  cue: SourceCue,
+function getLayoutCost(
+  { metrics, context }: DistributionInput,
   start: number,
   end: number,
 ): number {
+  const lineCount = countLines(metrics, start, end);
+  const excessLineCount = lineCount - context.style.maxLines;
+  return excessLineCount > 0
+    ? OVERFLOW_COST + EXCESS_LINE_COST * excessLineCount
+    : findBestLayout(metrics, start, end, lineCount).cost;
+}
+
+/** Returns the cost of showing tokens `[start, end)` in `cue`. */
+function getCueCost(input: DistributionInput, cue: SourceCue, start: number, end: number): number {
+  const { tokens, metrics, context } = input;
   if (start === end) return EMPTY_CUE_COST;
-  let cost = metrics.breakCosts[end - 1];
-
-  const excessLineCount = countLines(metrics, start, end) - context.style.maxLines;
-  if (excessLineCount > 0) cost += OVERFLOW_COST + EXCESS_LINE_COST * excessLineCount;
-
+  let cost = CUE_BREAK_WEIGHT * metrics.breakCosts[end - 1] + getLayoutCost(input, start, end);
   let characterCount = 0;
   for (let index = start; index < end; index++) {
     characterCount += tokens[index].separator.length + tokens[index].text.length;

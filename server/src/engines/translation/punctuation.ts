@@ -13,6 +13,9 @@ const JAPANESE_COMMA = '、';
 const ASCII_PUNCTUATION_PATTERN =
   /(?<=[\u3040-\u9FFF”)]) ?(?:[,?!:;] ?|\.$)|[,?!:;] ?(?=[\u3040-\u9FFF“]|$)/g;
 
+const ASCII_ELLIPSIS_PATTERN = /\.{3,}/g;
+const ASCII_PARENTHESES_PATTERN = /(?<=[\u3040-\u9FFF]) ?\(([^()]*)\) ?/g;
+
 /** Matches the text before the point at which a Spanish question or exclamation opens. */
 const SPANISH_LEAD_IN_PATTERNS = [
   // A question tag: "Vienes, ¿verdad?"
@@ -21,6 +24,8 @@ const SPANISH_LEAD_IN_PATTERNS = [
   /^.*: ["“«]?/u,
   // An introduction before the first interrogative: "Ana, ¿dónde estás?"
   /^(?:.*?, )??["“«]?(?=(?:\p{L}{1,5} )?(?:qué|quién|cómo|cuál|cuán|dónde|adónde))/iu,
+  // Names and interjections before a question: "Oye, Ana, ¿vienes ya?", but "¿Vienes, Ana?"
+  /^(?:\p{L}+, )+(?=\p{Ll}+ .*\?$)/u,
   /^[^\p{L}\p{N}]*/u,
 ];
 
@@ -46,10 +51,13 @@ function addInvertedMark(text: string, closingMark: string, openingMark: string)
 }
 
 function convertToFullWidth(text: string, language: string): string {
-  return text.replace(ASCII_PUNCTUATION_PATTERN, (match) => {
-    const mark = match.trim();
-    return language === 'ja' && mark === ',' ? JAPANESE_COMMA : FULL_WIDTH_BY_ASCII[mark];
-  });
+  return text
+    .replace(ASCII_ELLIPSIS_PATTERN, '……')
+    .replace(ASCII_PUNCTUATION_PATTERN, (match) => {
+      const mark = match.trim();
+      return language === 'ja' && mark === ',' ? JAPANESE_COMMA : FULL_WIDTH_BY_ASCII[mark];
+    })
+    .replace(ASCII_PARENTHESES_PATTERN, '（$1）');
 }
 
 /** Applies the punctuation conventions of `targetLanguage` that the models omit. */

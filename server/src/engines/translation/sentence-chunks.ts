@@ -1,34 +1,28 @@
-import { getBreakCost } from '../../../../core/cues/break-costs.ts';
+import { BREAK_COSTS, getBreakCost } from '../../../../core/cues/break-costs.ts';
 import { getTextWidth } from '../../../../core/cues/text-width.ts';
-import type { Token } from '../../../../core/cues/tokens.ts';
 import { splitSentences } from '../../../../core/sentences.ts';
-import { joinWords } from '../../../../core/word-joining.ts';
+import { joinWords, type WordText } from '../../../../core/word-joining.ts';
 import { splitWhere } from './partition.ts';
 
 /** About 60 English words. The models omit phrases from longer input. */
 const MAX_CHUNK_WIDTH = 340;
 
-function createToken({ text }: { text: string }): Token {
-  return { text, separator: ' ', isWordStart: true };
-}
-
 /** Returns the index of the word after the cheapest break in the middle half of `words`. */
-function findSplitIndex(words: readonly { text: string }[], language: string): number {
+function findSplitIndex(words: readonly WordText[], language: string): number {
   const margin = Math.ceil(words.length / 4);
   let best = { index: margin, cost: Infinity };
   for (let index = margin; index <= words.length - margin; index++) {
     const imbalance = Math.abs(index / words.length - 0.5);
-    const cost =
-      getBreakCost(createToken(words[index - 1]), createToken(words[index]), language) + imbalance;
+    const breakCost = words[index].hasSpaceBefore
+      ? BREAK_COSTS.afterClause
+      : getBreakCost(words[index - 1].text, words[index].text, language);
+    const cost = breakCost + imbalance;
     if (cost < best.cost) best = { index, cost };
   }
   return best.index;
 }
 
-function splitLongSentence<Item extends { text: string }>(
-  words: Item[],
-  language: string,
-): Item[][] {
+function splitLongSentence<Item extends WordText>(words: Item[], language: string): Item[][] {
   if (words.length === 1 || getTextWidth(joinWords(words, language)) <= MAX_CHUNK_WIDTH)
     return [words];
   const splitIndex = findSplitIndex(words, language);
@@ -38,7 +32,7 @@ function splitLongSentence<Item extends { text: string }>(
 }
 
 /** Separates a leading description, as in "[door slams] Who is there?", from the speech. */
-function splitSoundDescription<Item extends { text: string }>(words: Item[]): Item[][] {
+function splitSoundDescription<Item extends WordText>(words: Item[]): Item[][] {
   return words[0].text.startsWith('[')
     ? splitWhere(words, ({ text }) => text.endsWith(']'))
     : [words];
@@ -48,7 +42,7 @@ function splitSoundDescription<Item extends { text: string }>(words: Item[]): It
  * Partitions `words` into chunks, the units that a model translates. A chunk is a whole sentence,
  * or a part of one that exceeds `MAX_CHUNK_WIDTH`, as speech without punctuation does.
  */
-export function splitChunks<Item extends { text: string }>(
+export function splitChunks<Item extends WordText>(
   words: readonly Item[],
   language: string,
 ): Item[][] {

@@ -1,4 +1,4 @@
-import { splitText } from '../../../../core/text-splitting.ts';
+import { splitWords } from '../../../../core/text-splitting.ts';
 import { joinWords } from '../../../../core/word-joining.ts';
 import { splitChunks } from './sentence-chunks.ts';
 import { translateChunks, type TranslationOptions } from './translate-chunks.ts';
@@ -10,7 +10,7 @@ export async function translateLines(
 ): Promise<string[]> {
   const { sourceLanguage, targetLanguage } = options;
   const chunkTextsByLine = lines.map((line) => {
-    const words = splitText(line, sourceLanguage).map((text) => ({ text }));
+    const words = splitWords(line, sourceLanguage);
     return splitChunks(words, sourceLanguage).map((chunk) => joinWords(chunk, sourceLanguage));
   });
   const getTranslation = await translateChunks(chunkTextsByLine.flat(), options);

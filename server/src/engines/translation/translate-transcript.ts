@@ -94,7 +94,7 @@ export async function translateTranscript(
   const emptyCues = cues
     .filter((cue) => !tokensByCue.has(cue))
     .map((cue) => createTranslatedCue(cue, ''));
-  const timeWords = createWordTimer(cueChunks, tokensByCue);
+  const timeWords = createWordTimer(cueChunks, tokensByCue, request.targetLanguage);
   return {
     segments: sentences.map(({ chunks, ...sentence }) => ({
       ...sentence,

@@ -1,4 +1,5 @@
 import { joinTokens, type Token } from '../../../../core/cues/tokens.ts';
+import { usesWordSpaces } from '../../../../core/languages.ts';
 import type { FrameRange, Word } from '../../../../core/model.ts';
 import {
   distributeFrames,
@@ -37,13 +38,15 @@ function timeTokensInCues(
   return framedTokens;
 }
 
-function joinIntoWords(tokens: readonly FramedToken[]): Word[] {
+function joinIntoWords(tokens: readonly FramedToken[], language: string): Word[] {
   return splitWhere(tokens, (_token, next) => next.isWordStart || next.separator !== '').map(
-    (wordTokens) => ({
-      text: joinTokens(wordTokens),
-      ...getSpan(wordTokens),
-      confidence: TRANSLATED_WORD_CONFIDENCE,
-    }),
+    (wordTokens, index) => {
+      const text = joinTokens(wordTokens);
+      const word = { text, ...getSpan(wordTokens), confidence: TRANSLATED_WORD_CONFIDENCE };
+      const needsSpaceMark =
+        !usesWordSpaces(language) && index > 0 && wordTokens[0].separator !== '';
+      return needsSpaceMark ? { ...word, hasSpaceBefore: true } : word;
+    },
   );
 }
 
@@ -55,6 +58,7 @@ function joinIntoWords(tokens: readonly FramedToken[]): Word[] {
 export function createWordTimer(
   cueChunks: readonly CueChunk[],
   tokensByCue: ReadonlyMap<SourceCue, ChunkToken[]>,
+  targetLanguage: string,
 ): (chunk: TranscriptChunk, tokens: readonly Token[]) => Word[] {
   const cueChunksByText = new Map<string, CueChunk[]>(cueChunks.map(({ text }) => [text, []]));
   for (const cueChunk of cueChunks) cueChunksByText.get(cueChunk.text)?.push(cueChunk);
@@ -62,8 +66,8 @@ export function createWordTimer(
   return (chunk, tokens) => {
     for (const cueChunk of cueChunksByText.get(chunk.text) ?? []) {
       const framedTokens = timeTokensInCues(cueChunk, tokensByCue, chunk);
-      if (framedTokens) return joinIntoWords(framedTokens);
+      if (framedTokens) return joinIntoWords(framedTokens, targetLanguage);
     }
-    return joinIntoWords(distributeFrames(tokens, chunk));
+    return joinIntoWords(distributeFrames(tokens, chunk), targetLanguage);
   };
 }
