@@ -14,7 +14,6 @@ describe('readTranslationSettings', () => {
     expect(settings).toEqual({
       modelDirectory: '/models',
       isDownloadAllowed: true,
-      processCount: 2,
       chatServer: null,
     });
   });

@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
 import { loadBergamotModule, type AlignedMemory, type NativeObject } from './wasm-module.ts';
 
 export interface ModelPaths {
@@ -8,8 +8,8 @@ export interface ModelPaths {
 }
 
 export interface WorkerTask {
-  /** Applied in order: the output of one model is the input of the next. */
-  models: ModelPaths[];
+  /** The same in every task of one process. The pool replaces a process to change its model. */
+  modelPaths: ModelPaths;
   htmlSentences: string[];
 }
 
@@ -36,14 +36,14 @@ ssplit-mode: sentence
 
 const bergamot = await loadBergamotModule();
 const service = new bergamot.BlockingService({ cacheSize: 0 });
+let loadedModel: NativeObject | undefined;
 
-/** Keyed by `weightsPath`. The pool frees models by replacing the process. */
-const loadedModels = new Map<string, NativeObject>();
-
+/** Reads straight into the heap, because a `Buffer` of the file would add to the peak memory. */
 function readIntoHeap(path: string, alignmentBytes: number): AlignedMemory {
-  const bytes = readFileSync(path);
-  const memory = new bergamot.AlignedMemory(bytes.length, alignmentBytes);
-  memory.getByteArrayView().set(bytes);
+  const descriptor = openSync(path, 'r');
+  const memory = new bergamot.AlignedMemory(fstatSync(descriptor).size, alignmentBytes);
+  readSync(descriptor, memory.getByteArrayView());
+  closeSync(descriptor);
   return memory;
 }
 
@@ -70,14 +70,7 @@ function loadModel({ weightsPath, vocabularyPaths }: ModelPaths): NativeObject {
   return model;
 }
 
-function getModel(paths: ModelPaths): NativeObject {
-  const model = loadedModels.get(paths.weightsPath) ?? loadModel(paths);
-  loadedModels.set(paths.weightsPath, model);
-  return model;
-}
-
-function applyModel(htmlSentences: string[], model: ModelPaths): string[] {
-  const nativeModel = getModel(model);
+function applyModel(model: NativeObject, htmlSentences: string[]): string[] {
   const texts = new bergamot.VectorString();
   const options = new bergamot.VectorResponseOptions();
   for (const html of htmlSentences) {
@@ -85,7 +78,7 @@ function applyModel(htmlSentences: string[], model: ModelPaths): string[] {
     options.push_back({ alignment: false, html: true, qualityScores: false });
   }
 
-  const responses = service.translate(nativeModel, texts, options);
+  const responses = service.translate(model, texts, options);
   const translations = htmlSentences.map((_, index) => {
     const response = responses.get(index);
     const translation = response.getTranslatedText();
@@ -97,9 +90,10 @@ function applyModel(htmlSentences: string[], model: ModelPaths): string[] {
 }
 
 /** The worker pool's entry point. Blocks its process until every sentence is translated. */
-export default function translateHtml({ models, htmlSentences }: WorkerTask): string[] {
+export default function translateHtml({ modelPaths, htmlSentences }: WorkerTask): string[] {
   try {
-    return models.reduce(applyModel, htmlSentences);
+    loadedModel ??= loadModel(modelPaths);
+    return applyModel(loadedModel, htmlSentences);
   } catch (error) {
     // The WebAssembly heap is unusable after an abort, so the pool must replace this process.
     console.error(error);
