@@ -1,30 +1,26 @@
 import { randomUUID } from 'node:crypto';
 import { createCue } from '../../../core/cues/generation.ts';
-import type { Cue, FrameRange, Segment } from '../../../core/model.ts';
+import type { Cue, Segment } from '../../../core/model.ts';
 import type { RowByCollection } from '../../../core/sync/collections.ts';
 import { indexById } from '../../../core/sync/edits.ts';
 import { joinWords } from '../../../core/word-joining.ts';
 import type { Transaction } from '../database/database.ts';
 import type { TranslatedTranscript } from '../engines/translation/translate-transcript.ts';
-import type { ProjectRecord } from '../projects/project-record.ts';
 import { ROW_STORES } from '../sync/row-stores.ts';
 import { writeRows } from '../sync/write-rows.ts';
-import { replaceTranslatedPassages, type TranslatedPassage } from './fingerprint-queries.ts';
-import { markOutdatedText } from './outdated-rows.ts';
+import {
+  deletePassagesExcept,
+  insertTranslatedPassages,
+  type TranslatedPassage,
+} from './fingerprint-queries.ts';
 import {
   getSentenceKey,
-  listPassages,
-  listUnits,
   TEXT_COLLECTION_NAMES,
-  type Passage,
-  type Source,
   type SourceUnit,
   type TextCollectionName,
 } from './passages.ts';
 import { isOneToOne, type Replacement, type TranslationPlan } from './plan.ts';
-import { loadSource } from './rows.ts';
 import { listEditedRowIds, type TranslationRun } from './run-queries.ts';
-import { findSpeaker } from './time-matching.ts';
 
 interface RowFactory<Row> {
   /** `replacedRow` is given in a one-to-one replacement. */
@@ -43,9 +39,8 @@ function getTranslatedUnit<Content>(
 }
 
 function createSegmentFactory(
-  language: string,
+  { language, source: { sourceLanguage } }: TranslationPlan,
   { segments }: TranslatedTranscript,
-  currentSource: Source,
 ): RowFactory<Segment> {
   const contentByKey = new Map(
     segments.map((segment) => [getSentenceKey(segment, segment.sourceText), segment]),
@@ -53,34 +48,27 @@ function createSegmentFactory(
   return {
     createRow(source, replacedRow) {
       const content = getTranslatedUnit(contentByKey, source);
-      const speaker =
-        replacedRow?.speaker ?? findSpeaker(currentSource.segments, content) ?? content.speaker;
+      const speaker = replacedRow?.speaker ?? content.speaker;
       return { ...content, id: randomUUID(), language, speaker, isOutdated: false };
     },
     keepRow: (row, sources) => ({
       ...row,
-      sourceText: sources.length > 0 ? joinWords(sources, currentSource.sourceLanguage) : null,
+      sourceText: sources.length > 0 ? joinWords(sources, sourceLanguage) : null,
       isOutdated: false,
     }),
   };
 }
 
 function createCueFactory(
-  language: string,
+  { language }: TranslationPlan,
   { cues }: TranslatedTranscript,
-  currentPassages: readonly Passage[],
 ): RowFactory<Cue> {
   const contentByKey = new Map(cues.map((cue) => [cue.sourceCueId, cue]));
-  const currentUnitByKey = new Map(listUnits(currentPassages).map((unit) => [unit.key, unit]));
-  const getCurrentRange = (source: SourceUnit): FrameRange => {
-    const currentUnit = currentUnitByKey.get(source.key);
-    return currentUnit?.text === source.text ? currentUnit : source;
-  };
   return {
     createRow(source, replacedRow) {
       const { text } = getTranslatedUnit(contentByKey, source);
       const editedRange = replacedRow?.isTimingEdited ? replacedRow : undefined;
-      const { startFrame, endFrame } = editedRange ?? getCurrentRange(source);
+      const { startFrame, endFrame } = editedRange ?? source;
       const cue = createCue({ startFrame, endFrame, text }, randomUUID(), language);
       return { ...cue, isTimingEdited: editedRange !== undefined };
     },
@@ -122,12 +110,14 @@ async function writeReplacements<Name extends TextCollectionName>(
   return skippedUnits;
 }
 
-function listTranslatedPassages(
-  { passages, source }: TranslationPlan,
+/** Returns the passages that the translation renders after `plan`, and did not before it. */
+function listNewPassages(
+  { passages, source, translatedFingerprints }: TranslationPlan,
   skippedUnits: ReadonlySet<SourceUnit>,
 ): TranslatedPassage[] {
   return TEXT_COLLECTION_NAMES.flatMap((collection) =>
     passages[collection]
+      .filter(({ fingerprint }) => !translatedFingerprints.has(fingerprint))
       .filter(({ units }) => !units.some((unit) => skippedUnits.has(unit)))
       .map(({ units, ...range }) => ({
         ...range,
@@ -137,25 +127,19 @@ function listTranslatedPassages(
   );
 }
 
-/** Writes `result`. Rows whose source has changed since `plan` was made become outdated. */
+/** Writes `result`, which makes the translation up to date with the snapshot of `plan`. */
 export async function applyPlan(
   transaction: Transaction,
-  project: ProjectRecord,
   run: TranslationRun,
-  { plan, result }: { plan: TranslationPlan; result: TranslatedTranscript },
+  plan: TranslationPlan,
+  result: TranslatedTranscript,
 ): Promise<void> {
-  const source = await loadSource(transaction, project);
-  const passages = listPassages(source);
-  const segmentFactory = createSegmentFactory(run.language, result, source);
-  const cueFactory = createCueFactory(run.language, result, passages.cues);
+  const segmentFactory = createSegmentFactory(plan, result);
+  const cueFactory = createCueFactory(plan, result);
   const skippedUnits = new Set([
     ...(await writeReplacements(transaction, run, 'segments', plan.segments, segmentFactory)),
     ...(await writeReplacements(transaction, run, 'cues', plan.cues, cueFactory)),
   ]);
-
-  await replaceTranslatedPassages(transaction, run, listTranslatedPassages(plan, skippedUnits));
-  await markOutdatedText(transaction, project.id, run.language, {
-    previous: plan.passages,
-    next: passages,
-  });
+  await deletePassagesExcept(transaction, run, [...plan.translatedFingerprints]);
+  await insertTranslatedPassages(transaction, run, listNewPassages(plan, skippedUnits));
 }

@@ -57,16 +57,23 @@ export async function deleteTranslatedPassages(
   );
 }
 
-export async function replaceTranslatedPassages(
+export async function deletePassagesExcept(
   transaction: Transaction,
   { projectId, language }: TranslationKey,
-  passages: readonly TranslatedPassage[],
+  keptFingerprints: readonly string[],
 ): Promise<void> {
   await transaction.query(
     `DELETE FROM translated_fingerprints
      WHERE project_id = $1 AND language = $2 AND fingerprint NOT IN (SELECT unnest($3::text[]))`,
-    [projectId, language, listFingerprints(passages)],
+    [projectId, language, keptFingerprints],
   );
+}
+
+export async function insertTranslatedPassages(
+  transaction: Transaction,
+  { projectId, language }: TranslationKey,
+  passages: readonly TranslatedPassage[],
+): Promise<void> {
   await transaction.query(
     `INSERT INTO translated_fingerprints
        (project_id, language, fingerprint, text, start_frame, end_frame, cue_ids)

@@ -1,17 +1,19 @@
 import { InvalidInputError } from '../../../core/errors.ts';
-import { mergeRanges } from '../../../core/frames.ts';
 import { getLanguageName } from '../../../core/languages.ts';
-import type { FrameRange, SubtitleStyle } from '../../../core/model.ts';
+import type { SubtitleStyle } from '../../../core/model.ts';
 import type { Database, Queryable, Transaction } from '../database/database.ts';
 import type { WorkerDependencies } from '../dependencies.ts';
-import { translateTranscript } from '../engines/translation/translate-transcript.ts';
+import {
+  translateTranscript,
+  type SourceSelection,
+} from '../engines/translation/translate-transcript.ts';
 import {
   hasLanguagePair,
   type LanguagePair,
   type Translator,
 } from '../engines/translation/translator.ts';
 import type { ProjectRecord } from '../projects/project-record.ts';
-import { acquireProjectLock, lockProject } from '../projects/queries.ts';
+import { acquireProjectLock, findProjectById, lockProject } from '../projects/queries.ts';
 import type { Job } from '../queue/job.ts';
 import { runWithProgressReports } from '../queue/progress-reports.ts';
 import { loadCueContext } from '../subtitles/cue-context.ts';
@@ -32,7 +34,6 @@ interface TranslationJobData {
 /** The project as it was when an attempt started. */
 interface Attempt {
   run: TranslationRun;
-  isRefreshing: boolean;
   plan: TranslationPlan;
   glossary: GlossaryEntry[];
   style: SubtitleStyle;
@@ -42,25 +43,31 @@ interface Attempt {
 const MIN_PROGRESS_STEP = 0.1;
 const INTERNAL_FAILURE_REASON = 'Translation failed because of a problem on the server.';
 
-function startAttempt(
+/** Takes over the run from any earlier attempt. Returns undefined if it has ended. */
+function claimRun(
   database: Database,
   { projectId, runId }: TranslationJobData,
-): Promise<Attempt | undefined> {
+): Promise<TranslationRun | undefined> {
   return database.runTransaction(async (transaction) => {
-    const project = await lockProject(transaction, projectId);
+    await acquireProjectLock(transaction, projectId);
     const run = await incrementRunAttempt(transaction, runId);
-    if (!project || !run) return undefined;
-
-    const { isRefreshing } = await getTranslation(transaction, projectId, run.language);
-    if (!isRefreshing) {
+    if (run && (await getTranslation(transaction, projectId, run.language)).status === 'queued') {
       await updateTranslation(transaction, projectId, run.language, { status: 'translating' });
     }
+    return run;
+  });
+}
+
+/** Reads the whole project, so it uses a snapshot: the project's lock would block every edit. */
+function loadAttempt(database: Database, run: TranslationRun): Promise<Attempt | undefined> {
+  return database.readSnapshot(async (snapshot) => {
+    const project = await findProjectById(snapshot, run.projectId);
+    if (!project) return undefined;
     return {
       run,
-      isRefreshing,
-      plan: await planTranslation(transaction, project, run.language),
-      glossary: await listGlossaryEntries(transaction, projectId),
-      style: (await loadCueContext(transaction, project, run.language)).style,
+      plan: await planTranslation(snapshot, project, run.language),
+      glossary: await listGlossaryEntries(snapshot, project.id),
+      style: (await loadCueContext(snapshot, project, run.language)).style,
     };
   });
 }
@@ -112,8 +119,13 @@ async function assertPairAvailable(translator: Translator, pair: LanguagePair): 
   );
 }
 
-function getPlannedRanges({ segments, cues }: TranslationPlan): FrameRange[] {
-  return mergeRanges([...segments, ...cues].flatMap(({ sources }) => sources));
+function getSourceSelection({ segments, cues }: TranslationPlan): SourceSelection {
+  const sentenceUnits = segments.flatMap(({ sources }) => sources);
+  const cueUnits = cues.flatMap(({ sources }) => sources);
+  return {
+    sentenceStartFrames: new Set(sentenceUnits.map(({ startFrame }) => startFrame)),
+    cueIds: new Set(cueUnits.map(({ key }) => key)),
+  };
 }
 
 async function runAttempt(
@@ -133,7 +145,7 @@ async function runAttempt(
       translator,
       style: attempt.style,
       glossary: selectEntries(glossary, run.language),
-      frameRanges: attempt.isRefreshing ? getPlannedRanges(plan) : undefined,
+      selection: getSourceSelection(plan),
       signal: AbortSignal.any([signal, cancellationSignal]),
       onProgress,
     }),
@@ -147,7 +159,8 @@ export const translationJob: Job<TranslationJobData> = {
   name: 'translation',
 
   async run(data, dependencies, signal) {
-    const attempt = await startAttempt(dependencies.database, data);
+    const run = await claimRun(dependencies.database, data);
+    const attempt = run && (await loadAttempt(dependencies.database, run));
     if (!attempt) return;
     try {
       await runAttempt(dependencies, attempt, signal);

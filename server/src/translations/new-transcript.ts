@@ -3,7 +3,7 @@ import type { Transaction } from '../database/database.ts';
 import { listCues } from '../subtitles/queries.ts';
 import { writeRows } from '../sync/write-rows.ts';
 import { listSegments } from '../transcripts/queries.ts';
-import { replaceTranslatedPassages } from './fingerprint-queries.ts';
+import { deletePassagesExcept } from './fingerprint-queries.ts';
 import { cancelRun } from './outcomes.ts';
 import { listTranslations } from './queries.ts';
 import { listRuns } from './run-queries.ts';
@@ -26,7 +26,7 @@ async function markAllOutdated(
   { language }: Translation,
   paragraphs: readonly Segment[],
 ): Promise<void> {
-  await replaceTranslatedPassages(transaction, { projectId, language }, []);
+  await deletePassagesExcept(transaction, { projectId, language }, []);
   const sentences = await listSegments(transaction, projectId, language);
   await writeRows(transaction, projectId, 'segments', {
     savedRows: sentences.map((sentence) => ({

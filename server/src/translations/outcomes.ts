@@ -4,6 +4,7 @@ import type { Transaction } from '../database/database.ts';
 import type { TranslatedTranscript } from '../engines/translation/translate-transcript.ts';
 import type { ProjectRecord } from '../projects/project-record.ts';
 import { applyPlan } from './apply-plan.ts';
+import { replaySourceEdits } from './concurrent-edits.ts';
 import { markChangedTerms } from './glossary/changed-terms.ts';
 import { listGlossaryEntries } from './glossary/queries.ts';
 import type { GlossaryEntry } from './glossary/schemas.ts';
@@ -26,7 +27,8 @@ export async function completeRun(
     isRefreshing: false,
     untranslatedFingerprints: [],
   });
-  await applyPlan(transaction, project, run, output);
+  await applyPlan(transaction, run, output.plan, output.result);
+  await replaySourceEdits(transaction, project, output.plan);
   await markChangedTerms(transaction, project, [run.language], {
     previous: output.glossary,
     next: await listGlossaryEntries(transaction, project.id),

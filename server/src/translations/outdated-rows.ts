@@ -3,17 +3,9 @@ import type { RowByCollection } from '../../../core/sync/collections.ts';
 import type { Transaction } from '../database/database.ts';
 import { writeRows } from '../sync/write-rows.ts';
 import { findTranslatedFingerprints } from './fingerprint-queries.ts';
-import {
-  listFingerprints,
-  TEXT_COLLECTION_NAMES,
-  type PassageRange,
-  type TextCollectionName,
-} from './passages.ts';
-import { getTranslation } from './queries.ts';
+import { listFingerprints, type PassageRange, type TextCollectionName } from './passages.ts';
 import { ROW_LISTERS, updateTranslation } from './rows.ts';
 import { groupByTime, isSimultaneous, type TimeGroup } from './time-matching.ts';
-
-type RangesByCollection = Record<TextCollectionName, PassageRange[]>;
 
 /** Returns the `passages` that `otherPassages` lacks. */
 function subtractPassages(
@@ -106,21 +98,4 @@ export async function markOutdatedRows<Name extends TextCollectionName>(
     });
   }
   await writeRows(transaction, projectId, collection, { savedRows, deletedIds: [] });
-}
-
-/** `markOutdatedRows` for both the sentences and the cues of one translation. */
-export async function markOutdatedText(
-  transaction: Transaction,
-  projectId: string,
-  language: string,
-  { previous, next }: { previous: RangesByCollection; next: RangesByCollection },
-): Promise<void> {
-  for (const collection of TEXT_COLLECTION_NAMES) {
-    const translation = await getTranslation(transaction, projectId, language);
-    await markOutdatedRows(transaction, projectId, [translation], {
-      collection,
-      previous: previous[collection],
-      next: next[collection],
-    });
-  }
 }

@@ -38,8 +38,6 @@ export interface Passage extends PassageRange {
   units: SourceUnit[];
 }
 
-export type SourcePassages = Record<TextCollectionName, Passage[]>;
-
 export function getSentenceKey({ startFrame }: FrameRange, text: string): string {
   return `${startFrame} ${text}`;
 }
@@ -72,10 +70,6 @@ export function listCuePassages(source: Source): Passage[] {
     (cues) =>
       createPassage(cues.map((cue) => createUnit(cue.id, joinLines(cue.text, cue.language), cue))),
   );
-}
-
-export function listPassages(source: Source): SourcePassages {
-  return { segments: listSentencePassages(source.segments), cues: listCuePassages(source) };
 }
 
 export function listUnits(passages: readonly Passage[]): SourceUnit[] {

@@ -6,16 +6,16 @@ import { listCues } from '../subtitles/queries.ts';
 import { listSegments } from '../transcripts/queries.ts';
 import { findTranslatedFingerprints } from './fingerprint-queries.ts';
 import {
+  listCuePassages,
   listFingerprints,
-  listPassages,
+  listSentencePassages,
   listUnits,
   type Passage,
   type Source,
-  type SourcePassages,
   type SourceUnit,
+  type TextCollectionName,
 } from './passages.ts';
 import { listOutdatedRanges } from './queries.ts';
-import { loadSource } from './rows.ts';
 import { listEditedRowIds } from './run-queries.ts';
 import { groupByTime, isSimultaneous, type TimeGroup } from './time-matching.ts';
 
@@ -27,8 +27,13 @@ export interface Replacement<Row> extends TimeGroup<Row, SourceUnit> {
 
 /** What brings a translation up to date with one snapshot of the source. */
 export interface TranslationPlan {
+  language: string;
+  /** The project's sequence in the snapshot. */
+  sequence: number;
   source: Source;
-  passages: SourcePassages;
+  passages: Record<TextCollectionName, Passage[]>;
+  /** Of the `passages` that the translation already renders. */
+  translatedFingerprints: ReadonlySet<string>;
   segments: Replacement<Segment>[];
   cues: Replacement<Cue>[];
 }
@@ -97,15 +102,23 @@ function planCues(passages: readonly Passage[], state: TranslationState): Replac
     });
 }
 
-/** Needs the project's lock. The plan of a first translation covers the whole source. */
+/** Needs a snapshot or the project's lock. The plan of a first translation covers the whole source. */
 export async function planTranslation(
   transaction: Transaction,
   project: ProjectRecord,
   language: string,
   ranges?: readonly FrameRange[],
 ): Promise<TranslationPlan> {
-  const source = await loadSource(transaction, project, ranges);
-  const passages = listPassages(source);
+  const source: Source = {
+    sourceLanguage: project.language,
+    frameRate: project.timebase.frameRate,
+    segments: await listSegments(transaction, project.id, project.language, ranges),
+    cues: await listCues(transaction, project.id, project.language, ranges),
+  };
+  const passages = {
+    segments: listSentencePassages(source.segments),
+    cues: listCuePassages(source),
+  };
   const state: TranslationState = {
     segments: await listSegments(transaction, project.id, language, ranges),
     cues: await listCues(transaction, project.id, language, ranges),
@@ -117,8 +130,11 @@ export async function planTranslation(
     ),
   };
   return {
+    language,
+    sequence: project.sequence,
     source,
     passages,
+    translatedFingerprints: state.translatedFingerprints,
     segments: planSegments(passages.segments, state),
     cues: planCues(passages.cues, state),
   };

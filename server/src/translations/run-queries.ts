@@ -1,4 +1,5 @@
 import type { Queryable, Transaction } from '../database/database.ts';
+import type { TextCollectionName } from './passages.ts';
 
 /** A first translation or a refresh that has not finished. */
 export interface TranslationRun {
@@ -46,7 +47,6 @@ export function listRuns(database: Queryable, projectId: string): Promise<Transl
   return database.query(sql, [projectId]);
 }
 
-/** Takes over the run from any earlier attempt. Returns undefined if it has ended. */
 export async function incrementRunAttempt(
   transaction: Transaction,
   runId: string,
@@ -78,4 +78,19 @@ export async function listEditedRowIds(
     [projectId, language, afterHistoryId],
   );
   return new Set(entries.map(({ rowId }) => rowId));
+}
+
+/** Returns the ids of the rows whose last change has a sequence above `since` and at most `until`. */
+export async function listChangedRowIds(
+  database: Queryable,
+  projectId: string,
+  collection: TextCollectionName,
+  { since, until }: { since: number; until: number },
+): Promise<Set<string>> {
+  const rows = await database.query<{ id: string }>(
+    `SELECT id FROM row_states
+     WHERE project_id = $1 AND collection = $2 AND sequence > $3 AND sequence <= $4`,
+    [projectId, collection, since, until],
+  );
+  return new Set(rows.map(({ id }) => id));
 }

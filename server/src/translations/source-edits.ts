@@ -1,6 +1,5 @@
 /** Carries edits of the source into its translations. It reads only the rows near an edit. */
 import { getSearchRanges } from '../../../core/cues/alignment.ts';
-import { joinLines } from '../../../core/cues/tokens.ts';
 import type { Cue, FrameRange, Segment, Translation } from '../../../core/model.ts';
 import type { RowByCollection } from '../../../core/sync/collections.ts';
 import { indexById } from '../../../core/sync/edits.ts';
@@ -12,6 +11,7 @@ import { listCues } from '../subtitles/queries.ts';
 import type { RowTransition } from '../sync/propagation.ts';
 import { writeRows } from '../sync/write-rows.ts';
 import { listSegments } from '../transcripts/queries.ts';
+import { changesCueText, listCueRetimings } from './cue-diff.ts';
 import { markOutdatedRows } from './outdated-rows.ts';
 import {
   listCuePassages,
@@ -20,27 +20,27 @@ import {
   type TextCollectionName,
 } from './passages.ts';
 import { listReadyTranslations } from './queries.ts';
-import { ROW_LISTERS } from './rows.ts';
+import { ROW_LISTERS, type RowEdit } from './rows.ts';
 import { findSpeaker } from './time-matching.ts';
 
-interface SourceEdit<Row> extends RowTransition<Row> {
+export interface SourceEdit<Row> extends RowEdit<Row> {
   project: ProjectRecord;
   translations: Translation[];
   /** Contains the edited rows before and after the edit. */
   span: FrameRange;
 }
 
-/** Returns undefined if `transition` edits a translation, or if the project has none. */
+/** Returns undefined if `edit` changes a translation, or if the project has none. */
 async function findSourceEdit<Row extends Segment | Cue>(
   transaction: Transaction,
   project: ProjectRecord,
-  transition: RowTransition<Row>,
+  edit: RowEdit<Row>,
 ): Promise<SourceEdit<Row> | undefined> {
-  const rows = [...transition.previousRows, ...transition.nextRows];
+  const rows = [...edit.previousRows, ...edit.nextRows];
   if (rows.at(0)?.language !== project.language) return undefined;
   const translations = await listReadyTranslations(transaction, project.id);
   if (translations.length === 0) return undefined;
-  return { ...transition, project, translations, span: getSpan(rows) };
+  return { ...edit, project, translations, span: getSpan(rows) };
 }
 
 /** Saves each translated row in `span` for which `getFields` returns new values. */
@@ -74,52 +74,27 @@ async function copySpeakers(transaction: Transaction, edit: SourceEdit<Segment>)
   });
 }
 
-export async function updateTranslatedSentences(
+export async function propagateParagraphEdit(
   transaction: Transaction,
-  project: ProjectRecord,
-  transition: RowTransition<Segment>,
+  edit: SourceEdit<Segment>,
 ): Promise<void> {
-  const edit = await findSourceEdit(transaction, project, transition);
-  if (!edit) return;
   await copySpeakers(transaction, edit);
-  await markOutdatedRows(transaction, project.id, edit.translations, {
+  await markOutdatedRows(transaction, edit.project.id, edit.translations, {
     collection: 'segments',
     previous: listSentencePassages(edit.previousRows),
     next: listSentencePassages(edit.nextRows),
   });
 }
 
-/** Returns the edited cues whose text is unchanged apart from its line breaks. */
-function pairCuesWithSameText({
-  previousRows,
-  nextRows,
-}: RowTransition<Cue>): { previous: Cue; next: Cue }[] {
-  const previousById = indexById(previousRows);
-  const getText = ({ text, language }: Cue): string => joinLines(text, language);
-  return nextRows.flatMap((next) => {
-    const previous = previousById.get(next.id);
-    return previous && getText(previous) === getText(next) ? { previous, next } : [];
-  });
-}
-
-function changesCueText(transition: RowTransition<Cue>): boolean {
-  const editedCount = Math.max(transition.previousRows.length, transition.nextRows.length);
-  return pairCuesWithSameText(transition).length < editedCount;
-}
-
-function formatRange({ startFrame, endFrame }: FrameRange): string {
-  return `${startFrame}-${endFrame}`;
-}
-
 async function copyCueTimes(transaction: Transaction, edit: SourceEdit<Cue>): Promise<void> {
-  const nextRangeByPrevious = new Map<string, FrameRange>();
-  for (const { previous, next } of pairCuesWithSameText(edit)) {
-    if (formatRange(previous) === formatRange(next)) continue;
-    nextRangeByPrevious.set(formatRange(previous), getSpan([next]));
-  }
-  if (nextRangeByPrevious.size === 0) return;
+  const retimings = listCueRetimings(edit);
+  if (retimings.length === 0) return;
+  const getKey = ({ startFrame, endFrame }: FrameRange): string => `${startFrame}-${endFrame}`;
+  const nextRangeByKey = new Map(
+    retimings.map(({ previous, next }) => [getKey(previous), getSpan([next])]),
+  );
   await updateTranslatedRows(transaction, edit, 'cues', (cue) =>
-    cue.isTimingEdited ? undefined : nextRangeByPrevious.get(formatRange(cue)),
+    cue.isTimingEdited ? undefined : nextRangeByKey.get(getKey(cue)),
   );
 }
 
@@ -141,18 +116,33 @@ async function loadCuePassages(
   };
 }
 
+export async function propagateCueEdit(
+  transaction: Transaction,
+  edit: SourceEdit<Cue>,
+): Promise<void> {
+  await copyCueTimes(transaction, edit);
+  if (!changesCueText(edit)) return;
+  const passages = await loadCuePassages(transaction, edit);
+  await markOutdatedRows(transaction, edit.project.id, edit.translations, {
+    collection: 'cues',
+    ...passages,
+  });
+}
+
+export async function updateTranslatedSentences(
+  transaction: Transaction,
+  project: ProjectRecord,
+  transition: RowTransition<Segment>,
+): Promise<void> {
+  const edit = await findSourceEdit(transaction, project, transition);
+  if (edit) await propagateParagraphEdit(transaction, edit);
+}
+
 export async function updateTranslatedCues(
   transaction: Transaction,
   project: ProjectRecord,
   transition: RowTransition<Cue>,
 ): Promise<void> {
   const edit = await findSourceEdit(transaction, project, transition);
-  if (!edit) return;
-  await copyCueTimes(transaction, edit);
-  if (!changesCueText(edit)) return;
-  const passages = await loadCuePassages(transaction, edit);
-  await markOutdatedRows(transaction, project.id, edit.translations, {
-    collection: 'cues',
-    ...passages,
-  });
+  if (edit) await propagateCueEdit(transaction, edit);
 }

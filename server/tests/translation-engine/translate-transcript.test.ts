@@ -125,7 +125,7 @@ describe('translated segments', () => {
   });
 });
 
-describe('frameRanges', () => {
+describe('selection', () => {
   const source = {
     segments: [createSegment('Ana', 0, 'It rained. We left early today. Nobody minded.')],
     cues: [
@@ -134,10 +134,10 @@ describe('frameRanges', () => {
       { id: 'early', startFrame: 40, endFrame: 58, text: 'early today.' },
       { id: 'minded', startFrame: 60, endFrame: 80, text: 'Nobody minded.' },
     ],
-    frameRanges: [{ startFrame: 30, endFrame: 31 }],
+    selection: { sentenceStartFrames: new Set([20]), cueIds: new Set(['left']) },
   };
 
-  it('translates only the sentence around a range', async () => {
+  it('translates only the selected sentence', async () => {
     const translator = createFakeTranslator();
 
     await translateTranscript(createRequest({ ...source, translator }));
@@ -158,7 +158,7 @@ describe('frameRanges', () => {
     const request = createRequest({
       segments: [createSegment('Ana', 0, 'Stop. Go.')],
       cues: createCues('Stop. Go.'),
-      frameRanges: [{ startFrame: 0, endFrame: 5 }],
+      selection: { sentenceStartFrames: new Set([0]), cueIds: new Set(['cue-0']) },
     });
 
     const { cues } = await translateTranscript(request);

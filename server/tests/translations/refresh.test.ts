@@ -62,6 +62,14 @@ describe('a refresh after a correction', () => {
     expect((await project.listSpanishTexts('cues'))[4]).toBe('Only-es in-es winter-es,');
   });
 
+  it('translates a cue that has no duration', async () => {
+    await project.updateCue('en', 5, { startFrame: 480, endFrame: 480, text: 'Good night.' });
+    await project.refreshSpanish();
+    expect(await project.listSpanishTexts('cues')).toContainEqual(
+      expect.stringContaining('night-es.'),
+    );
+  });
+
   it('does not restore a translated cue that a user deleted', async () => {
     await project.editRows('cues', 'es', (cues) => deleteCue(cues[0]));
     await project.refreshSpanish();
@@ -152,6 +160,15 @@ describe('a change while the first translation runs', () => {
     translator.interceptNextRequest(() => project.updateCue('en', 0, { startFrame: 20 }));
     await project.translateInto('es');
     expect((await project.listRows('cues', 'es'))[0].startFrame).toBe(20);
+  });
+
+  it('carries over the times of a cue that is also corrected', async () => {
+    translator.interceptNextRequest(async () => {
+      await project.updateCue('en', 1, { endFrame: 160 });
+      await project.correctText('harbour', 'pier');
+    });
+    await project.translateInto('es');
+    expect((await project.listRows('cues', 'es'))[1].endFrame).toBe(160);
   });
 
   it('carries a renamed speaker over', async () => {

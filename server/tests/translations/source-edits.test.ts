@@ -95,6 +95,14 @@ describe('retiming a source cue', () => {
     });
   });
 
+  it('retimes and marks the translated cue when the edit also changes the text', async () => {
+    await project.updateCue('en', 0, { startFrame: 20, text: 'Hear that.' });
+    expect((await project.listRows('cues', 'es'))[0]).toMatchObject({
+      startFrame: 20,
+      isOutdated: true,
+    });
+  });
+
   it('leaves a translated cue whose timing was edited', async () => {
     await project.updateCue('es', 0, { isTimingEdited: true });
     await project.updateCue('en', 0, { startFrame: 20 });

@@ -1,6 +1,5 @@
 import { removeDisfluencies } from '../../../../core/cues/disfluencies.ts';
-import { hasOverlap } from '../../../../core/frames.ts';
-import type { FrameRange, SegmentContent } from '../../../../core/model.ts';
+import type { SegmentContent } from '../../../../core/model.ts';
 import { splitSentences } from '../../../../core/sentences.ts';
 import { getSpan, sortByStartFrame } from '../../../../core/transcript/word-timing.ts';
 import { joinWords } from '../../../../core/word-joining.ts';
@@ -12,14 +11,17 @@ import { translateChunks, type TranslationOptions } from './translate-chunks.ts'
 import { buildTranslatedCues, createTranslatedCue, type TranslatedCue } from './translated-cues.ts';
 import { createWordTimer, type TranscriptChunk } from './word-timing.ts';
 
+export interface SourceSelection {
+  sentenceStartFrames: ReadonlySet<number>;
+  /** The other cues of their sentences are translated too. */
+  cueIds: ReadonlySet<string>;
+}
+
 export interface TranscriptTranslationRequest extends TranslationOptions, TargetContext {
   segments: readonly SegmentContent[];
   cues: readonly SourceCue[];
-  /**
-   * Limits the result to the sentences that overlap these ranges and the cues that show them.
-   * `segments` and `cues` must still be complete, because a sentence can extend beyond a range.
-   */
-  frameRanges?: readonly FrameRange[];
+  /** The part of `segments` and `cues` to translate; by default, all of them. */
+  selection?: SourceSelection;
 }
 
 interface TranslatedSegment extends SegmentContent {
@@ -51,24 +53,19 @@ function listSentences({ speaker, words }: SegmentContent, language: string): So
   });
 }
 
-function selectOverlapping<Item extends FrameRange>(
-  items: readonly Item[],
-  ranges: readonly FrameRange[],
-): Item[] {
-  return items.filter((item) => ranges.some((range) => hasOverlap(item, range)));
-}
-
 function selectSource(request: TranscriptTranslationRequest): {
   sentences: SourceSentence[];
   cues: readonly SourceCue[];
 } {
-  const { segments, cues, sourceLanguage, frameRanges } = request;
-  const allSentences = sortByStartFrame(
+  const { segments, cues, sourceLanguage, selection } = request;
+  const sentences = sortByStartFrame(
     segments.flatMap((segment) => listSentences(segment, sourceLanguage)),
   );
-  if (!frameRanges) return { sentences: allSentences, cues };
-  const sentences = selectOverlapping(allSentences, frameRanges);
-  return { sentences, cues: selectOverlapping(cues, [...frameRanges, ...sentences]) };
+  if (!selection) return { sentences, cues };
+  return {
+    sentences: sentences.filter(({ startFrame }) => selection.sentenceStartFrames.has(startFrame)),
+    cues: cues.filter(({ id }) => selection.cueIds.has(id)),
+  };
 }
 
 /**

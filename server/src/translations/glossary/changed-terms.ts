@@ -9,8 +9,9 @@ import {
   searchTranslatedPassages,
   type TranslatedPassage,
 } from '../fingerprint-queries.ts';
-import { markOutdatedText } from '../outdated-rows.ts';
-import type { PassageRange } from '../passages.ts';
+import { markOutdatedRows } from '../outdated-rows.ts';
+import { TEXT_COLLECTION_NAMES, type PassageRange } from '../passages.ts';
+import { getTranslation } from '../queries.ts';
 import type { GlossaryEntry } from './schemas.ts';
 
 interface GlossaryChange {
@@ -83,12 +84,17 @@ export async function markChangedTerms(
 
     // An affected passage counts as text that has just been added and was never translated.
     await deleteTranslatedPassages(transaction, { projectId: project.id, language }, passages);
-    await markOutdatedText(transaction, project.id, language, {
-      previous: { segments: [], cues: [] },
-      next: {
-        segments: passages.filter(({ cueIds }) => cueIds === null),
-        cues: await loadCueRanges(transaction, project.id, passages),
-      },
-    });
+    const rangesByCollection = {
+      segments: passages.filter(({ cueIds }) => cueIds === null),
+      cues: await loadCueRanges(transaction, project.id, passages),
+    };
+    for (const collection of TEXT_COLLECTION_NAMES) {
+      const translation = await getTranslation(transaction, project.id, language);
+      await markOutdatedRows(transaction, project.id, [translation], {
+        collection,
+        previous: [],
+        next: rangesByCollection[collection],
+      });
+    }
   }
 }
