@@ -1,5 +1,5 @@
 import type { FrameRange, FrameRate } from './model.ts';
-import { sortByStartFrame } from './transcript/word-timing.ts';
+import { getMiddleFrame, sortByStartFrame } from './transcript/word-timing.ts';
 
 export const DEFAULT_FRAME_RATE: FrameRate = { numerator: 25, denominator: 1 };
 
@@ -77,6 +77,15 @@ export function containsFrame(range: FrameRange, frame: number): boolean {
 
 export function hasOverlap(first: FrameRange, second: FrameRange): boolean {
   return first.startFrame < second.endFrame && second.startFrame < first.endFrame;
+}
+
+/** Like `hasOverlap`, but it ignores the slight overlap that retiming causes between neighbours. */
+export function isSimultaneous(first: FrameRange, second: FrameRange): boolean {
+  return (
+    first.startFrame === second.startFrame ||
+    containsFrame(first, getMiddleFrame(second)) ||
+    containsFrame(second, getMiddleFrame(first))
+  );
 }
 
 /**

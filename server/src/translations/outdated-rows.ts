@@ -1,3 +1,4 @@
+import { isSimultaneous } from '../../../core/frames.ts';
 import type { Cue, Segment, Translation } from '../../../core/model.ts';
 import type { RowByCollection } from '../../../core/sync/collections.ts';
 import type { Transaction } from '../database/database.ts';
@@ -5,7 +6,7 @@ import { writeRows } from '../sync/write-rows.ts';
 import { findTranslatedFingerprints } from './fingerprint-queries.ts';
 import { listFingerprints, type PassageRange, type TextCollectionName } from './passages.ts';
 import { ROW_LISTERS, updateTranslation } from './rows.ts';
-import { groupByTime, isSimultaneous, type TimeGroup } from './time-matching.ts';
+import { groupByTime, type TimeGroup } from './time-matching.ts';
 
 /** Returns the `passages` that `otherPassages` lacks. */
 function subtractPassages(

@@ -1,4 +1,5 @@
 import { getSearchRanges } from '../../../core/cues/alignment.ts';
+import { isSimultaneous } from '../../../core/frames.ts';
 import type { Cue, FrameRange, Segment } from '../../../core/model.ts';
 import type { Transaction } from '../database/database.ts';
 import type { ProjectRecord } from '../projects/project-record.ts';
@@ -17,7 +18,7 @@ import {
 } from './passages.ts';
 import { listOutdatedRanges } from './queries.ts';
 import { listEditedRowIds } from './run-queries.ts';
-import { groupByTime, isSimultaneous, type TimeGroup } from './time-matching.ts';
+import { groupByTime, type TimeGroup } from './time-matching.ts';
 
 /** Translations of `sources` are to replace `rows`. */
 export interface Replacement<Row> extends TimeGroup<Row, SourceUnit> {

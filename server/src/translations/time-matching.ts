@@ -1,5 +1,5 @@
 /** Translated rows are matched to their source by time, because users split and merge both. */
-import { containsFrame, findLastStartedIndex } from '../../../core/frames.ts';
+import { containsFrame, findLastStartedIndex, isSimultaneous } from '../../../core/frames.ts';
 import type { FrameRange, Segment } from '../../../core/model.ts';
 import { getMiddleFrame, sortByStartFrame } from '../../../core/transcript/word-timing.ts';
 
@@ -7,15 +7,6 @@ import { getMiddleFrame, sortByStartFrame } from '../../../core/transcript/word-
 export interface TimeGroup<Row, SourcePart> {
   rows: Row[];
   sources: SourcePart[];
-}
-
-/** Ignores the slight overlap that retiming causes between neighbours. */
-export function isSimultaneous(first: FrameRange, second: FrameRange): boolean {
-  return (
-    first.startFrame === second.startFrame ||
-    containsFrame(first, getMiddleFrame(second)) ||
-    containsFrame(second, getMiddleFrame(first))
-  );
 }
 
 export function groupByTime<Row extends FrameRange, SourcePart extends FrameRange>(

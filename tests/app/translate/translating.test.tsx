@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../support/renderApp.tsx';
 import { correctFirstWord } from '../../support/serverEdits.ts';
 import { server } from '../../support/sharedServer.ts';
@@ -69,6 +69,12 @@ describe('the tab of an outdated translation', () => {
     return renderScreen(user, 'Project', { projectId: project.projectId, language: 'es' });
   }
 
+  it('shows the corrected sentence above its old translation', async () => {
+    await renderSpanishTab();
+
+    expect(await screen.findByText('Attend to the sounds of the machine.')).toBeOnTheScreen();
+  });
+
   it('offers a viewer no refresh', async () => {
     await renderSpanishTab(await server.createMember(project.projectId, 'viewer'));
 
@@ -86,7 +92,7 @@ describe('the tab of an outdated translation', () => {
 
     await pressControl(answer);
 
-    await screen.findByText('Attend to the sounds of the machine.');
+    await waitFor(() => expect(screen.queryByText(/outdated|Refreshing/i)).toBeNull());
     expect(screen.getAllByTestId('paragraph-text')[0]).toHaveTextContent(expectedText);
   });
 });

@@ -4,13 +4,13 @@ import { containsFrame } from '../../../../core/frames.ts';
 import type { FrameRange } from '../../../../core/model.ts';
 import { AppText } from '../../../components/AppText.tsx';
 import { Card } from '../../../components/Card.tsx';
-import { LanguageText } from '../../../components/LanguageText.tsx';
 import { SPACING } from '../../../constants/layout.ts';
 import { useRows } from '../../../hooks/useOpenProject.ts';
 import { createThemedStyles } from '../../../hooks/useTheme.ts';
 import { ParagraphEditor } from '../editing/ParagraphEditor.tsx';
 import { ParagraphHeader, type ParagraphHeaderProps } from './ParagraphHeader.tsx';
 import { ParagraphText } from './ParagraphText.tsx';
+import { SourceSentence } from './SourceSentence.tsx';
 
 const NOTE_PREVIEW_LINE_COUNT = 3;
 
@@ -50,11 +50,7 @@ export const Paragraph = memo(function Paragraph({
   return (
     <Container style={isTranslated ? styles.card : styles.paragraph}>
       <ParagraphHeader {...headerProps} />
-      {isTranslated && (
-        <LanguageText language={sourceLanguage} color="secondaryText" style={styles.sourceText}>
-          {segment.sourceText}
-        </LanguageText>
-      )}
+      {isTranslated && <SourceSentence segment={segment} sourceLanguage={sourceLanguage} />}
       {editorMaxHeight === null ? (
         <>
           <ParagraphText segment={segment} />
@@ -75,7 +71,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: 0,
     paddingBottom: SPACING.md,
   },
-  sourceText: { marginBottom: SPACING.sm, fontSize: 14, lineHeight: 20 },
   note: {
     marginTop: SPACING.sm,
     paddingLeft: SPACING.sm,
