@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { runCli } from '../support/cli.ts';
 import { hasTranslationModels } from './support/models.ts';
 
-function runTranslateCommand(targetLanguage: string, input: string) {
+function runTranslateCommand(targetLanguage: string, input: string | Buffer) {
   const env = { ...process.env, TRANSLATION_ALLOW_DOWNLOADS: 'false', TRANSLATION_SERVER_URL: '' };
   return runCli(['translate', '--from', 'en', '--to', targetLanguage], { env, input });
 }
@@ -23,13 +23,29 @@ describe('cli translate', () => {
     },
   );
 
-  it('exits with 1 and names an unsupported pair', () => {
-    const result = runTranslateCommand('xx', 'Hello.\n');
+  it('exits with 1 and names the line that is not UTF-8', () => {
+    const result = runTranslateCommand('es', Buffer.from('Hello.\nA café.\n', 'latin1'));
 
     expect(result).toMatchObject({
       status: 1,
       stdout: '',
-      stderr: 'No model translates sourceLanguage "en" to targetLanguage "xx"\n',
+      stderr: expect.stringContaining('Line 2'),
+    });
+  });
+
+  it('exits with 1 and lists the language codes when one is unknown', () => {
+    const result = runTranslateCommand('zh', 'Hello.\n');
+
+    expect(result).toMatchObject({ status: 1, stderr: expect.stringContaining('zh-Hans') });
+  });
+
+  it('exits with 1 and names an unsupported pair', () => {
+    const result = runTranslateCommand('cy', 'Hello.\n');
+
+    expect(result).toMatchObject({
+      status: 1,
+      stdout: '',
+      stderr: 'No model translates sourceLanguage "en" to targetLanguage "cy"\n',
     });
   });
 });

@@ -42,6 +42,12 @@ describe('translateLines', () => {
     ['tags', '<i>Hold me.</i>', 'Hold me.'],
     ['an emoji', 'I ❤️ you.', 'I ZX1 you.'],
     ['an email address', 'Write to a.b@example.com.', 'Write to ZX1.'],
+    ['a file name', 'Open take-2.mov now.', 'Open ZX1 now.'],
+    ['a long number', 'Call 5550123456.', 'Call ZX1.'],
+    ['a measurement', 'He is 6′2″.', 'He is ZX1.'],
+    ['a keycap emoji', 'Press 1️⃣ now.', 'Press ZX1 now.'],
+    ['a soft hyphen', 'The cam\u00ADera.', 'The camera.'],
+    ['a decomposed accent', 'The cafe\u0301.', 'The café.'],
     ['control characters', 'Hold\u0000me.', 'Hold me.'],
   ])('hides %s from the translator', async (_name, line, expectedSentence) => {
     const translator = createFakeTranslator();
@@ -126,6 +132,14 @@ describe('corrections to the model output', () => {
     expect(await translateLine(line, { translator: createFixedTranslator(modelOutput) })).toBe(
       expectedLine,
     );
+  });
+
+  it('restores the quotation mark that opens a Chinese sentence', async () => {
+    const translator = createFixedTranslator('停下，”她说。');
+
+    expect(
+      await translateLine('"Stop," she said.', { translator, targetLanguage: 'zh-Hans' }),
+    ).toBe('“停下，”她说。');
   });
 
   it.each([

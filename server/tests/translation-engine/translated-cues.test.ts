@@ -47,14 +47,14 @@ describe('sentences in cues', () => {
 
   it('keeps parts of two sentences in a cue that was merged across them', async () => {
     const request = createRequest({
-      cues: createCues('We waited', 'outside. Then heavy rain', 'flooded every street.'),
+      cues: createCues('We waited', 'beside the harbour. Then heavy rain', 'flooded every street.'),
     });
 
     const { cues } = await translateTranscript(request);
 
     expect(listTexts(cues)).toEqual([
       'We-es waited-es',
-      'outside-es. Then-es heavy-es rain-es',
+      'beside-es the-es harbour-es.\nThen-es heavy-es rain-es',
       'flooded-es every-es street-es.',
     ]);
   });

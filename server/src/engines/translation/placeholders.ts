@@ -18,7 +18,7 @@ const PLACEHOLDER_PATTERN = /ZX ?(\d+)/gi;
 
 /** One formatting tag, emoji or sign such as the music note. */
 export const DECORATION_PATTERN =
-  /<\/?[a-z][^<>]{0,40}>|\{\\[^{}]*\}|(?!°)[\p{So}\p{Extended_Pictographic}]\p{Emoji_Modifier}?\uFE0F?\u200D?/u;
+  /<\/?[a-z][^<>]{0,40}>|\{\\[^{}]*\}|[\d#*]\uFE0F?\u20E3|(?!°)[\p{So}\p{Extended_Pictographic}]\p{Emoji_Modifier}?\uFE0F?\u200D?/u;
 
 /** Text that a model would drop, because its vocabulary lacks the characters, or would rewrite. */
 const VERBATIM_PATTERNS = [
@@ -27,8 +27,11 @@ const VERBATIM_PATTERNS = [
   // Markup characters, such as <"x"> and -->.
   /<[!-~]{1,20}>|-*[<>{}]+/u,
   // A token around a symbol, such as an email address, "#tag", "C++" or "20°C".
-  /(?:\w[\w.,-]{0,64})?(?:(?![$£€<>])[@#^\\°\p{Sc}\p{Sm}]\w*(?:[.,-]\w+)*)+/u,
-  /\w*_\w*/u,
+  /(?:\w[\w.,-]{0,64})?(?:(?![$£€<>])[@#^\\`°§•′″\p{No}\p{Sc}\p{Sm}]\w*(?:[.,-]\w+)*)+/u,
+  // A file name, a domain name or an identifier.
+  /\b\w[\w-]*(?:\.[a-z][a-z\d]{1,3})+\b|\w*_\w*/u,
+  // Models repeat or skip digits in a long number.
+  /\b\d{7,}\b/u,
   // Text that would be mistaken for a placeholder.
   /[Zz][Xx] ?\d+/u,
 ];
@@ -55,7 +58,7 @@ export function listTermReplacements(glossary: readonly GlossaryEntry[]): Map<st
   for (const convertCase of caseConversions) {
     for (const { term, translation } of glossary) {
       replacementBySpelling.set(
-        convertCase(term.trim()),
+        convertCase(term.trim().normalize()),
         convertCase(translation?.trim() || term.trim()),
       );
     }

@@ -35,6 +35,12 @@ function restoreExclamationMark(translation: string, sourceText: string): string
   return isMarkMissing ? translation.replace(/[.。]?(["”»]?)\.?$/u, '!$1') : translation;
 }
 
+/** The Chinese model drops a quotation mark that opens a sentence. */
+function restoreOpeningQuotationMark(translation: string, sourceText: string): string {
+  const isMarkMissing = /^["“]/u.test(sourceText) && /^[^"“„「]+”/u.test(translation);
+  return isMarkMissing ? `“${translation}` : translation;
+}
+
 /** Lyrics, titles and the parts of a long sentence have no full stop, but the model may add one. */
 function removeAddedFullStop(translation: string, sourceText: string): string {
   return /\p{LC}$/u.test(sourceText)
@@ -68,5 +74,6 @@ export function correctPunctuation(
 ): string {
   const text = restoreExclamationMark(removeAddedFullStop(translation, sourceText), sourceText);
   if (targetLanguage === 'es') return addInvertedMark(addInvertedMark(text, '?', '¿'), '!', '¡');
-  return FULL_WIDTH_LANGUAGES.has(targetLanguage) ? convertToFullWidth(text, targetLanguage) : text;
+  if (!FULL_WIDTH_LANGUAGES.has(targetLanguage)) return text;
+  return convertToFullWidth(restoreOpeningQuotationMark(text, sourceText), targetLanguage);
 }

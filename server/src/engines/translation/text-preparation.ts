@@ -19,6 +19,8 @@ const CAPITALS_PATTERN = /(?:\p{Lu}\P{L}*){3}/u;
 const SINGLE_PHRASE_PATTERN = /^[\p{L}\p{M}' ]+\p{P}?$/u;
 const REPEATED_PHRASE_PATTERN = /^([\p{L}\p{M} ]+)(?:[,.] (?:- )?\1)+(?=\p{P}?$)/iu;
 
+const SOFT_HYPHEN = '\u00AD';
+
 /** A longer chunk is a single word, such as encoded data, and would make the patterns slow. */
 const MAX_TRANSLATABLE_LENGTH = 1000;
 
@@ -61,7 +63,7 @@ export function prepareText(
   const { prefix, bodyText, suffix } =
     text.length > MAX_TRANSLATABLE_LENGTH
       ? { prefix: text, bodyText: '', suffix: '' }
-      : splitAffixes(normalizeWhitespace(text));
+      : splitAffixes(normalizeWhitespace(text).replaceAll(SOFT_HYPHEN, '').normalize());
   const body = maskText(bodyText);
   const unmaskedText = removePlaceholders(body.text);
   const isUpperCase = CAPITALS_PATTERN.test(bodyText) && !/[\p{Ll}\p{Lo}]/u.test(unmaskedText);
