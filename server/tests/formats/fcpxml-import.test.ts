@@ -49,6 +49,14 @@ describe('FCPXML clips', () => {
     expect(readClips(xml)[0].sourceClipRef.fileName).toBe(expectedName);
   });
 
+  it("reads the reel from the clip's metadata", () => {
+    const xml = createFcpxml(`<asset-clip ref="camera">
+      <metadata><md key="com.apple.proapps.studio.reel" value="A001"/></metadata>
+    </asset-clip>`);
+
+    expect(readClips(xml)[0].sourceClipRef.reelName).toBe('A001');
+  });
+
   it('reads a drop-frame start timecode', () => {
     const xml = createFcpxml(
       '<asset-clip ref="news" tcFormat="DF"/>',
@@ -139,10 +147,9 @@ describe('FCPXML nesting', () => {
     expect(readRanges(xml)).toEqual({ Camera: ['250-300'], Recorder: ['150-200'] });
   });
 
-  it('does not trim a connected clip to its parent', () => {
-    const xml = createFcpxml(
-      createProject('<gap duration="1s"><asset-clip ref="camera" lane="1" duration="8s"/></gap>'),
-    );
+  it.each(['gap', 'title', 'live-drawing'])('does not trim a clip connected to a %s', (name) => {
+    const connectedClip = '<asset-clip ref="camera" lane="1" duration="8s"/>';
+    const xml = createFcpxml(createProject(`<${name} duration="1s">${connectedClip}</${name}>`));
 
     expect(readRanges(xml)).toEqual({ Camera: ['0-200'] });
   });

@@ -28,6 +28,10 @@ function createXmeml(clipItems: string, markers = '') {
   return `<xmeml version="4">${createSequence('main', clipItems, markers)}</xmeml>`;
 }
 
+const FILE_OF_1000_FRAMES = createFile(`${RATE_25}<duration>1000</duration>`);
+const SUBCLIP_OF_600_TO_900 =
+  '<subclipinfo><startoffset>600</startoffset><endoffset>100</endoffset></subclipinfo>';
+
 describe('xmeml import', () => {
   it('resolves a file that is referenced by id', () => {
     const xml = createXmeml(
@@ -84,24 +88,16 @@ describe('xmeml import', () => {
     });
   });
 
-  it('follows a speed change', () => {
-    const doubleSpeed = `<filter><effect><parameter><parameterid>graphdict</parameterid>
-      <keyframe><when>0</when><value>0</value></keyframe>
-      <keyframe><when>500</when><value>1000</value></keyframe>
-    </parameter></effect></filter>`;
+  it('takes only the active angle of a multiclip', () => {
+    const createAngle = (name: string, flag: string) =>
+      `<angle>${flag}<clip><name>${name}</name>${createFile()}</clip></angle>`;
+    const multiclip = `<multiclip id="interview">
+      ${createAngle('Wide', '')}${createAngle('Close', '<activeaudioangle>TRUE</activeaudioangle>')}
+    </multiclip>`;
 
-    expect(readRanges(createXmeml(createClipItem(0, 10, 20, createFile() + doubleSpeed)))).toEqual({
-      Take: ['20-40'],
+    expect(readRanges(createXmeml(createClipItem(0, 10, 20, multiclip)))).toEqual({
+      Close: ['10-20'],
     });
-  });
-
-  it('takes the whole of a clip in a bin', () => {
-    const xml = `<xmeml version="4"><bin><children><clip>
-      <duration>300.0</duration>${RATE_25}<in>-1</in><out>-1</out>
-      <media><video><track><clipitem><name>Take</name>${createFile()}</clipitem></track></video></media>
-    </clip></children></bin></xmeml>`;
-
-    expect(readRanges(xml)).toEqual({ Take: ['0-300'] });
   });
 
   it('moves a sequence marker onto the clip beneath it', () => {
@@ -125,5 +121,95 @@ describe('xmeml import', () => {
     const xml = createXmeml(createClipItem(0, 0, 10, content));
 
     expect(() => readClips(xml)).toThrow(expectedMessage);
+  });
+});
+
+describe('an xmeml subclip', () => {
+  it('counts in and out from its start offset', () => {
+    const clipItem = createClipItem(0, 10, 20, createFile() + SUBCLIP_OF_600_TO_900);
+
+    expect(readRanges(createXmeml(clipItem))).toEqual({ Take: ['610-620'] });
+  });
+
+  it('counts a marker from its start offset', () => {
+    const marker = '<marker><name>Laugh</name><in>15</in></marker>';
+    const clipItem = createClipItem(0, 10, 20, createFile() + SUBCLIP_OF_600_TO_900 + marker);
+
+    expect(readClips(createXmeml(clipItem))[0].markers).toEqual([{ frame: 615, label: 'Laugh' }]);
+  });
+});
+
+describe('a clip in an xmeml bin', () => {
+  const MARKS = '<in>200</in><out>250</out>';
+
+  it.each([
+    ['no marks', '<in>-1</in><out>-1</out>', '', '0-300'],
+    ['marks', MARKS, '', '200-250'],
+    ['marks that its item repeats', MARKS, MARKS, '200-250'],
+    ['subclip offsets', SUBCLIP_OF_600_TO_900, '', '600-900'],
+    ['offsets that its item repeats', SUBCLIP_OF_600_TO_900, SUBCLIP_OF_600_TO_900, '600-900'],
+  ])('is read with %s', (_, clipDetails, itemDetails, expectedRange) => {
+    const clipItem = `<clipitem><name>Take</name>${itemDetails}${createFile()}</clipitem>`;
+    const xml = `<xmeml version="4"><bin><children><clip>
+      <duration>300.0</duration>${RATE_25}${clipDetails}
+      <media><video><track>${clipItem}</track></video></media>
+    </clip></children></bin></xmeml>`;
+
+    expect(readRanges(xml)).toEqual({ Take: [expectedRange] });
+  });
+});
+
+describe('a retimed xmeml clip', () => {
+  function createParameter(id: string, value: string | number, details = '') {
+    return `<parameter><parameterid>${id}</parameterid><value>${value}</value>${details}</parameter>`;
+  }
+
+  function createSpeedGraph(keyframes: [when: number, value: number][]) {
+    const elements = keyframes.map(
+      ([when, value]) => `<keyframe><when>${when}</when><value>${value}</value></keyframe>`,
+    );
+    const graph = createParameter('graphdict', 0, `<valuemax>1000</valuemax>${elements.join('')}`);
+    return createParameter('variablespeed', 1) + createParameter('speed', 100) + graph;
+  }
+
+  /** Returns the file's frames that the clip's frames 10 to 20 play. */
+  function readRetimedRanges(parameters: string, subclipInfo = '') {
+    const filter = `<filter><effect><effectid>timeremap</effectid>${parameters}</effect></filter>`;
+    const clipItem = createClipItem(0, 10, 20, FILE_OF_1000_FRAMES + subclipInfo + filter);
+    return readRanges(createXmeml(clipItem)).Take;
+  }
+
+  const REVERSE = createParameter('speed', 100) + createParameter('reverse', 'TRUE');
+
+  it('follows a constant speed that has no graph', () => {
+    expect(readRetimedRanges(createParameter('speed', 200))).toEqual(['20-40']);
+  });
+
+  it("counts back from the file's end in reverse", () => {
+    expect(readRetimedRanges(REVERSE)).toEqual(['980-990']);
+  });
+
+  it("counts back from a subclip's end in reverse", () => {
+    expect(readRetimedRanges(REVERSE, SUBCLIP_OF_600_TO_900)).toEqual(['880-890']);
+  });
+
+  it('follows the graph of a variable speed', () => {
+    const graph = createSpeedGraph([
+      [0, 0],
+      [10, 10],
+      [340, 1000],
+    ]);
+
+    expect(readRetimedRanges(graph)).toEqual(['10-40']);
+  });
+
+  it("ignores a keyframe outside the graph's bounds", () => {
+    const graph = createSpeedGraph([
+      [0, 0],
+      [20, -2_000_000_000],
+      [500, 1000],
+    ]);
+
+    expect(readRetimedRanges(graph)).toEqual(['20-40']);
   });
 });

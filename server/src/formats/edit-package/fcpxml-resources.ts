@@ -19,8 +19,8 @@ function findMediaUrl(asset: XmlElement): string | undefined {
   return (original ?? representations.at(0) ?? asset).attributes.src;
 }
 
-function findReelName(asset: XmlElement): string | undefined {
-  const entries = findChildren(findChild(asset, 'metadata'), 'md');
+function findReelName(element: XmlElement): string | undefined {
+  const entries = findChildren(findChild(element, 'metadata'), 'md');
   return entries.find(({ attributes }) => attributes.key === REEL_METADATA_KEY)?.attributes.value;
 }
 
@@ -80,7 +80,7 @@ export class FcpxmlResources {
         mediaUrl,
         assetUid: asset.attributes.uid ?? null,
         assetStart: asset.attributes.start ?? null,
-        reelName: findReelName(asset) || null,
+        reelName: findReelName(clip) || findReelName(asset) || null,
         timebase: {
           frameRate,
           isDropFrame: clip.attributes.tcFormat === 'DF' && supportsDropFrame(frameRate),

@@ -34,6 +34,7 @@ const CLIP_NAMES = new Set([
   'mc-clip',
   'gap',
   'title',
+  'live-drawing',
 ]);
 const DEFAULT_FAVORITE_LABEL = 'Favourite';
 

@@ -1,44 +1,11 @@
 import { XmlElement } from '@rgrove/parse-xml';
-import { InvalidInputError } from '../../../../core/errors.ts';
 import { convertFrameToSeconds, convertSecondsToFrame } from '../../../../core/frames.ts';
 import type { FrameRate, Timebase } from '../../../../core/model.ts';
 import { parseTimecode, supportsDropFrame } from '../../../../core/timecode.ts';
-import { toFrameRate } from '../frame-rate.ts';
-import { quoteExcerpt } from '../input-file.ts';
 import { findChild, findText } from '../xml/query-xml.ts';
 import { getFileName } from './media-url.ts';
 import type { MediaSource } from './timeline.ts';
-
-const NTSC_RATE_FACTOR = 1000 / 1001;
-
-function readNumber(parent: XmlElement | undefined, name: string): number | undefined {
-  const text = findText(parent, name);
-  if (text === undefined) return undefined;
-  if (!Number.isFinite(Number(text))) {
-    throw new InvalidInputError(
-      `This file has a number that can't be read: ${quoteExcerpt(text)} in <${name}>.`,
-    );
-  }
-  return Number(text);
-}
-
-/** Reads a frame count as seconds. Returns undefined for -1, which xmeml writes for "not set". */
-export function readSeconds(
-  parent: XmlElement | undefined,
-  name: string,
-  frameRate: FrameRate,
-): number | undefined {
-  const frame = readNumber(parent, name);
-  return frame === undefined || frame === -1 ? undefined : convertFrameToSeconds(frame, frameRate);
-}
-
-export function readFrameRate(parent: XmlElement | undefined): FrameRate | undefined {
-  const rate = findChild(parent, 'rate');
-  const nominalRate = readNumber(rate, 'timebase');
-  if (!nominalRate) return undefined;
-  const isNtsc = findText(rate, 'ntsc')?.toUpperCase() === 'TRUE';
-  return toFrameRate(isNtsc ? Math.round(nominalRate) * NTSC_RATE_FACTOR : nominalRate);
-}
+import { readFrameRate, readSeconds } from './xmeml-values.ts';
 
 /** Converts the file's start timecode, which has a rate of its own, to `frameRate`. */
 function readTimebase(file: XmlElement, frameRate: FrameRate): Timebase {

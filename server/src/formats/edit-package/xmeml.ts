@@ -1,50 +1,37 @@
 import type { XmlElement } from '@rgrove/parse-xml';
-import { InvalidInputError } from '../../../../core/errors.ts';
 import { DEFAULT_FRAME_RATE } from '../../../../core/frames.ts';
 import type { FrameRate } from '../../../../core/model.ts';
-import { quoteExcerpt } from '../input-file.ts';
-import {
-  findChild,
-  findChildren,
-  findDescendants,
-  findText,
-  getChildElements,
-} from '../xml/query-xml.ts';
+import { findChild, findChildren, findText, getChildElements } from '../xml/query-xml.ts';
 import { ReferenceTracker } from './nesting.ts';
-import type { Annotation, TimelineItem, TimePoint } from './timeline.ts';
-import { readFrameRate, readMediaSource, readSeconds } from './xmeml-file.ts';
+import type { Annotation, TimelineItem } from './timeline.ts';
+import { XmemlDefinitions } from './xmeml-definitions.ts';
+import { readMediaSource } from './xmeml-file.ts';
+import { readTimeMap } from './xmeml-time-remap.ts';
+import { readBoolean, readFrameRate, readSeconds } from './xmeml-values.ts';
 
 interface Context {
-  fileById: Map<string, XmlElement>;
-  sequenceById: Map<string, XmlElement>;
+  definitions: XmemlDefinitions;
   references: ReferenceTracker;
   packageFrameRate: FrameRate;
   timelineRate: FrameRate;
+  /** The `subclipinfo` of the current clip item, or else of the bin clip that contains it. */
+  subclipInfo?: XmlElement;
 }
 
-/** A file or sequence is defined once. Its other uses are empty elements with the same id. */
-function isDefinition(element: XmlElement): boolean {
-  return getChildElements(element).length > 0;
+interface ClipContent {
+  source: TimelineItem['source'];
+  /** Null for a nested timeline, and for a file that states no duration. */
+  durationSec: number | null;
 }
 
-function indexDefinitions(root: XmlElement, name: string): Map<string, XmlElement> {
-  const definitions = findDescendants(root, name).filter(isDefinition);
-  return new Map(definitions.map((definition) => [definition.attributes.id, definition]));
-}
-
-function resolveDefinition(
-  element: XmlElement,
-  definitionById: Map<string, XmlElement>,
-): XmlElement {
-  const { id } = element.attributes;
-  if (id === undefined || isDefinition(element)) return element;
-  const definition = definitionById.get(id);
-  if (!definition) {
-    throw new InvalidInputError(
-      `A clip refers to ${quoteExcerpt(id)}, which this file doesn't describe. Export it again.`,
-    );
-  }
-  return definition;
+/** Returns an item that plays all of `source` from `startSec`. */
+function createUntrimmedItem(
+  source: TimelineItem['source'],
+  startSec: number,
+  annotations: Annotation[],
+): TimelineItem {
+  const span = { startSec, endSec: Infinity };
+  return { span, localStartSec: 0, speed: 1, timeMap: [], annotations, source };
 }
 
 function readMarkers(parent: XmlElement, frameRate: FrameRate): Annotation[] {
@@ -55,42 +42,64 @@ function readMarkers(parent: XmlElement, frameRate: FrameRate): Annotation[] {
   });
 }
 
-/** Reads the keyframes of the Time Remap filter, which holds a clip's speed changes. */
-function readTimeMap(clip: XmlElement, frameRate: FrameRate): TimePoint[] {
-  const graph = findChildren(clip, 'filter')
-    .flatMap((filter) => findChildren(findChild(filter, 'effect'), 'parameter'))
-    .find((parameter) => findText(parameter, 'parameterid') === 'graphdict');
-  return findChildren(graph, 'keyframe').map((keyframe) => ({
-    localSec: readSeconds(keyframe, 'when', frameRate) ?? 0,
-    sourceSec: readSeconds(keyframe, 'value', frameRate) ?? 0,
-  }));
-}
-
-function readSource(clip: XmlElement, context: Context): TimelineItem['source'] {
-  const sequence = findChild(clip, 'sequence');
-  if (sequence) return readSequence(sequence, context);
-
-  const fileReference = findChild(clip, 'file');
-  if (!fileReference) return readTracks(clip, context);
-
-  const file = resolveDefinition(fileReference, context.fileById);
+/** A subclip's offsets are the frames that it omits at each end, and its time starts after them. */
+function readFile(reference: XmlElement, clip: XmlElement, context: Context): ClipContent {
+  const file = context.definitions.resolveReference(reference);
   context.references.countReference(file);
-  return readMediaSource(file, clip, context.packageFrameRate) ?? [];
+  const media = readMediaSource(file, clip, context.packageFrameRate);
+  if (!media) return { source: [], durationSec: null };
+
+  const startOffsetSec = readSeconds(context.subclipInfo, 'startoffset', context.timelineRate) ?? 0;
+  const endOffsetSec = readSeconds(context.subclipInfo, 'endoffset', context.timelineRate) ?? 0;
+  return {
+    source: [createUntrimmedItem(media, -startOffsetSec, [])],
+    durationSec: media.durationSec && media.durationSec - startOffsetSec - endOffsetSec,
+  };
 }
 
-/** Reads a timeline's `clipitem` or a bin's `clip`. */
-function readClip(clip: XmlElement, startSec: number, context: Context): TimelineItem {
+function readActiveAngles(reference: XmlElement, context: Context): TimelineItem[] {
+  const multiclip = context.definitions.resolveReference(reference);
+  return context.references.readOnce(multiclip, () =>
+    findChildren(multiclip, 'angle')
+      .filter(
+        (angle) => readBoolean(angle, 'activevideoangle') || readBoolean(angle, 'activeaudioangle'),
+      )
+      .flatMap((angle) => findChildren(angle, 'clip'))
+      .map((clip) => readClip(context.definitions.resolveReference(clip), 0, context)),
+  );
+}
+
+function readContent(clip: XmlElement, context: Context): ClipContent {
+  const sequence = findChild(clip, 'sequence');
+  if (sequence) return { source: readSequence(sequence, context), durationSec: null };
+
+  const file = findChild(clip, 'file');
+  if (file) return readFile(file, clip, context);
+
+  const multiclip = findChild(clip, 'multiclip');
+  const source = multiclip ? readActiveAngles(multiclip, context) : readTracks(clip, context);
+  return { source, durationSec: null };
+}
+
+/** Reads a `clipitem` or a bin's `clip`. The items of a bin's clip have no `startSec`. */
+function readClip(clip: XmlElement, startSec: number | undefined, context: Context): TimelineItem {
   const frameRate = readFrameRate(clip) ?? context.timelineRate;
   const inSec = readSeconds(clip, 'in', frameRate) ?? 0;
   const outSec =
     readSeconds(clip, 'out', frameRate) ?? readSeconds(clip, 'duration', frameRate) ?? Infinity;
+  const shiftSec = startSec === undefined ? 0 : startSec - inSec;
+  const { source, durationSec } = readContent(clip, {
+    ...context,
+    timelineRate: frameRate,
+    subclipInfo: findChild(clip, 'subclipinfo') ?? context.subclipInfo,
+  });
   return {
-    span: { startSec, endSec: startSec + outSec - inSec },
+    span: { startSec: inSec + shiftSec, endSec: outSec + shiftSec },
     localStartSec: inSec,
     speed: 1,
-    timeMap: readTimeMap(clip, frameRate),
+    timeMap: readTimeMap(clip, frameRate, durationSec),
     annotations: readMarkers(clip, frameRate),
-    source: readSource(clip, { ...context, timelineRate: frameRate }),
+    source,
   };
 }
 
@@ -101,7 +110,7 @@ function readTrack(track: XmlElement, context: Context): TimelineItem[] {
     const startSec =
       readSeconds(element, 'start', context.timelineRate) ??
       readSeconds(siblings[index - 1], 'start', context.timelineRate);
-    return readClip(element, startSec ?? 0, context);
+    return readClip(element, startSec, context);
   });
 }
 
@@ -113,18 +122,11 @@ function readTracks(parent: XmlElement, context: Context): TimelineItem[] {
 
 /** Returns one item that plays the whole sequence and carries its markers. */
 function readSequence(reference: XmlElement, context: Context): TimelineItem[] {
-  const sequence = resolveDefinition(reference, context.sequenceById);
+  const sequence = context.definitions.resolveReference(reference);
   return context.references.readOnce(sequence, () => {
     const timelineRate = readFrameRate(sequence) ?? context.timelineRate;
-    const item = {
-      span: { startSec: 0, endSec: Infinity },
-      localStartSec: 0,
-      speed: 1,
-      timeMap: [],
-      annotations: readMarkers(sequence, timelineRate),
-      source: readTracks(sequence, { ...context, timelineRate }),
-    };
-    return [item];
+    const items = readTracks(sequence, { ...context, timelineRate, subclipInfo: undefined });
+    return [createUntrimmedItem(items, 0, readMarkers(sequence, timelineRate))];
   });
 }
 
@@ -137,12 +139,12 @@ function readBrowserElement(element: XmlElement, context: Context): TimelineItem
 
 /** Returns an item for every sequence and bin clip under an `xmeml` element. */
 export function readXmemlTimeline(root: XmlElement): TimelineItem[] {
+  const definitions = new XmemlDefinitions(root);
   const firstTimeline =
-    findDescendants(root, 'sequence').find(isDefinition) ?? findDescendants(root, 'clip').at(0);
+    definitions.findFirstDefinition('sequence') ?? definitions.findFirstDefinition('clip');
   const packageFrameRate = readFrameRate(firstTimeline) ?? DEFAULT_FRAME_RATE;
   return readBrowserElement(root, {
-    fileById: indexDefinitions(root, 'file'),
-    sequenceById: indexDefinitions(root, 'sequence'),
+    definitions,
     references: new ReferenceTracker(),
     packageFrameRate,
     timelineRate: packageFrameRate,

@@ -21,11 +21,11 @@ export function findText(parent: XmlElement | undefined, ...path: string[]): str
   return findChild(parent, ...path)?.text.trim() || undefined;
 }
 
-/** Returns the descendants named `name`, in document order. */
-export function findDescendants(root: XmlElement, name: string): XmlElement[] {
+/** Returns the descendants that have one of `names`, in document order. */
+export function findDescendants(root: XmlElement, ...names: string[]): XmlElement[] {
   const matches: XmlElement[] = [];
   const visitElement = (element: XmlElement): void => {
-    if (element.name === name) matches.push(element);
+    if (names.includes(element.name)) matches.push(element);
     getChildElements(element).forEach(visitElement);
   };
   getChildElements(root).forEach(visitElement);
