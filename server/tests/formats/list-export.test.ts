@@ -51,6 +51,15 @@ describe('CMX3600 EDL', () => {
     );
   });
 
+  it("declares an imported clip's drop-frame format after the owner changed the project's", async () => {
+    const output = await exportText('edl', {
+      timebase: createTimebase(FPS_29_97),
+      sourceClipRef: { ...IMPORTED_CLIP, timebase: createTimebase(FPS_29_97, 0, true) },
+    });
+
+    expect(output).toContain('FCM: DROP FRAME');
+  });
+
   it("uses an imported clip's reel and timecode", async () => {
     const output = await exportText('edl', {
       sourceClipRef: { ...IMPORTED_CLIP, reelName: 'A001' },

@@ -77,6 +77,17 @@ describe.each(['fcpxml', 'xmeml'] as const)('%s re-import', (format) => {
     expect(readClips(xml)[0].sourceClipRef.mediaUrl).toBe('file:///Zo%C3%AB%20%231.mov');
   });
 
+  it.each([
+    ['file://localhost/D%3a/take%201.mov', 'file://localhost/D%3a/take%201.mov'],
+    ['file:///media/Zoë 100%.mov', 'file:///media/Zo%C3%AB%20100%25.mov'],
+    ['/media/take #1.mov', 'file:///media/take%20%231.mov'],
+    ['D:\\media\\take.mov', 'file:///D:/media/take.mov'],
+  ])('writes the imported location %j as a percent-encoded URL', async (mediaUrl, expectedUrl) => {
+    const xml = await exportText(format, { sourceClipRef: { ...IMPORTED_CLIP, mediaUrl } });
+
+    expect(readClips(xml)[0].sourceClipRef.mediaUrl).toBe(expectedUrl);
+  });
+
   it('ends a select before the partial last frame of a sound file', async () => {
     const media = { ...VIDEO_MEDIA, pictureSize: null, durationSec: 10.02 };
 
@@ -163,6 +174,19 @@ describe('FCPXML export', () => {
 });
 
 describe('xmeml export', () => {
+  it.each([
+    [1, undefined],
+    [2, 'Stereo'],
+    [4, undefined],
+  ])(
+    'gives the tracks of %i audio channels the type %s',
+    async (audioChannelCount, expectedType) => {
+      const xml = await exportText('xmeml', { media: { ...VIDEO_MEDIA, audioChannelCount } });
+
+      expect(findElements(xml, 'track')[1].attributes.premiereTrackType).toBe(expectedType);
+    },
+  );
+
   it("lays the selects end to end in the user's order, on a video and two audio tracks", async () => {
     const xml = await exportText('xmeml', { selects: SELECTS });
 

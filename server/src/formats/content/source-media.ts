@@ -17,6 +17,17 @@ export const DEFAULT_PICTURE_SIZE = { width: 1920, height: 1080 };
 /** Some containers round the duration down to a millisecond. */
 const DURATION_ROUNDING_SEC = 0.001;
 
+const UNENCODED_URL_CHARACTERS = /[^\w.~:/%!$&'()*+,;=@-]|%(?![\dA-Fa-f]{2})/gu;
+const ABSOLUTE_PATH_START = /^(?:\/|(?=[A-Za-z]:\/))/;
+
+/** Final Cut Pro needs a percent-encoded URL, but a package can hold a plain path. */
+function encodeFileUrl(mediaUrl: string): string {
+  return toSingleLine(mediaUrl)
+    .replaceAll('\\', '/')
+    .replace(UNENCODED_URL_CHARACTERS, encodeURIComponent)
+    .replace(ABSOLUTE_PATH_START, 'file:///');
+}
+
 /** The uploaded file can be a transcode at another rate than the package's original. */
 function convertTimebase(timebase: Timebase, { frameRate }: Timebase): Timebase {
   const startSec = convertFrameToSeconds(timebase.startTimecodeFrame, timebase.frameRate);
@@ -35,6 +46,7 @@ export function getSourceMedia({ sourceClipRef, media, timebase }: ExportDocumen
   if (sourceClipRef) {
     return {
       ...sourceClipRef,
+      mediaUrl: encodeFileUrl(sourceClipRef.mediaUrl),
       timebase: convertTimebase(sourceClipRef.timebase, timebase),
       frameCount,
     };

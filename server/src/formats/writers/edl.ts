@@ -17,9 +17,13 @@ function getChannels({ pictureSize, audioChannelCount }: ExportMedia): string {
 /** Returns one EDL or, past 999 events, several whose record timecodes follow each other. */
 export function writeEdl(document: ExportDocument): string | string[] {
   const source = getSourceMedia(document);
-  const { events, timebase: recordTimebase } = buildEditList(document, source);
   // An EDL links by timecode alone, and the owner sets that of a copy that lost its original's.
   const sourceTimebase = document.sourceClipRef ? source.timebase : document.timebase;
+  // One FCM line covers both pairs of timecodes, so the record's format is the source's.
+  const { events, timebase: recordTimebase } = buildEditList(
+    { ...document, timebase: sourceTimebase },
+    source,
+  );
 
   const formatEvent = (event: EditEvent, index: number): string[] => [
     formatEventLine({

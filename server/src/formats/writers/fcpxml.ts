@@ -39,6 +39,7 @@ function buildResources(media: ExportMedia, source: SourceMedia): XmlNode {
     ...formatSourceRange({ startFrame: 0, endFrame: source.frameCount }, source),
     ...(media.pictureSize && { hasVideo: 1, format: FORMAT_ID }),
     hasAudio: 1,
+    audioSources: 1,
     audioChannels: media.audioChannelCount,
     audioRate: media.audioSampleRate,
   };

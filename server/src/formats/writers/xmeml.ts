@@ -5,7 +5,7 @@ import { listMarkers } from '../content/markers.ts';
 import { getSourceMedia, type SourceMedia } from '../content/source-media.ts';
 import type { ExportDocument, ExportMedia } from '../export-document.ts';
 import { toSingleLine } from '../text.ts';
-import { createNode, serializeXml, type XmlNode } from '../xml/write-xml.ts';
+import { createNode, serializeXml, type XmlAttributes, type XmlNode } from '../xml/write-xml.ts';
 import {
   buildAudioCharacteristics,
   buildFileDefinition,
@@ -20,6 +20,7 @@ interface Track {
   mediaType: 'video' | 'audio';
   /** From 1, within the media type. */
   trackNumber: number;
+  isStereoChannel: boolean;
 }
 
 interface Sequence {
@@ -35,13 +36,28 @@ const XMEML_VERSION = 4;
 /** Each clip item links to those of every other track, so the size grows with the square. */
 const MAX_AUDIO_TRACK_COUNT = 8;
 const POINT_MARKER_OUT = -1;
+const VIDEO_TRACK: Track = { mediaType: 'video', trackNumber: 1, isStereoChannel: false };
 
 function listTracks({ pictureSize, audioChannelCount }: ExportMedia): Track[] {
   const audioTracks = Array.from(
     { length: Math.min(audioChannelCount, MAX_AUDIO_TRACK_COUNT) },
-    (_, index): Track => ({ mediaType: 'audio', trackNumber: index + 1 }),
+    (_, index): Track => ({
+      mediaType: 'audio',
+      trackNumber: index + 1,
+      isStereoChannel: audioChannelCount === 2,
+    }),
   );
-  return pictureSize ? [{ mediaType: 'video', trackNumber: 1 }, ...audioTracks] : audioTracks;
+  return pictureSize ? [VIDEO_TRACK, ...audioTracks] : audioTracks;
+}
+
+/** Premiere writes a stereo track as two with these attributes, and reads others as mono. */
+function getTrackAttributes({ isStereoChannel, trackNumber }: Track): XmlAttributes {
+  if (!isStereoChannel) return {};
+  return {
+    currentExplodedTrackIndex: trackNumber - 1,
+    totalExplodedTrackCount: 2,
+    premiereTrackType: 'Stereo',
+  };
 }
 
 function getClipItemId(sequence: Sequence, track: Track, eventIndex: number): string {
@@ -54,6 +70,7 @@ function buildLink(sequence: Sequence, track: Track, eventIndex: number): XmlNod
     mediatype: track.mediaType,
     trackindex: track.trackNumber,
     clipindex: eventIndex + 1,
+    ...(track.isStereoChannel && { groupindex: 1 }),
   });
   return createNode('link', {}, fields);
 }
@@ -62,7 +79,11 @@ function buildClipItem(sequence: Sequence, track: Track, eventIndex: number): Xm
   const { document, source, tracks } = sequence;
   const { clipName, startFrame, endFrame, record } = sequence.editList.events[eventIndex];
   const isFirstInDocument = sequence.id === 'markers' && track === tracks[0];
-  return createNode('clipitem', { id: getClipItemId(sequence, track, eventIndex) }, [
+  const attributes = {
+    id: getClipItemId(sequence, track, eventIndex),
+    premiereChannelType: track.isStereoChannel ? 'stereo' : null,
+  };
+  return createNode('clipitem', attributes, [
     ...createFields({
       masterclipid: 'masterclip-1',
       name: clipName,
@@ -97,7 +118,10 @@ function buildTrackGroup(
       const clipItems = sequence.editList.events.map((_, eventIndex) =>
         buildClipItem(sequence, track, eventIndex),
       );
-      return createNode('track', {}, clipItems);
+      const routing = createFields(
+        track.isStereoChannel ? { outputchannelindex: track.trackNumber } : {},
+      );
+      return createNode('track', getTrackAttributes(track), [...clipItems, ...routing]);
     });
   return createNode(mediaType, {}, [createNode('format', {}, [characteristics]), ...tracks]);
 }
@@ -109,7 +133,7 @@ function buildMarker({ startFrame, endFrame, name, comment }: Marker): XmlNode {
 
 function buildSequence(sequence: Sequence): XmlNode {
   const { id, document, editList } = sequence;
-  return createNode('sequence', { id }, [
+  return createNode('sequence', { id, explodedTracks: 'true' }, [
     ...createFields({
       name: `${toSingleLine(document.title)} - ${id}`,
       duration: editList.frameCount,
