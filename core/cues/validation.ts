@@ -111,8 +111,7 @@ function findShotChangeWarnings(cue: CueContent, context: CueContext): CueWarnin
   return warnings;
 }
 
-/** The errors of `validateCue`, without the cost of its warnings. */
-export function findCueErrors(
+function findCueErrors(
   cues: readonly CueContent[],
   index: number,
   context: CueContext,
@@ -140,4 +139,12 @@ export function validateCue(
 /** Returns the problems of each cue, at the cue's index. `cues` must be sorted by `startFrame`. */
 export function validateCues(cues: readonly CueContent[], context: CueContext): CueProblems[] {
   return cues.map((_, index) => validateCue(cues, index, context));
+}
+
+/** Returns the cues that have an error. `cues` must be sorted by `startFrame`. */
+export function listInvalidCues<Item extends CueContent>(
+  cues: readonly Item[],
+  context: CueContext,
+): Item[] {
+  return cues.filter((_, index) => findCueErrors(cues, index, context).length > 0);
 }

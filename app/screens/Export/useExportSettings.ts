@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { validateCue } from '../../../core/cues/validation.ts';
+import { listInvalidCues } from '../../../core/cues/validation.ts';
 import {
   EXPORT_FORMAT_TRAITS,
   FORMATS_BY_EXPORT_OPTION,
@@ -72,7 +72,7 @@ export function useBlockingCues({ language, file }: ExportSettings): readonly Cu
   const cues = useLanguageRows('cues', language);
   const context = useCueContext(language);
   const invalidCues = useMemo(
-    () => cues.filter((_cue, index) => validateCue(cues, index, context).errors.length > 0),
+    () => listInvalidCues(cues, context),
     [cues, context],
   );
   return EXPORT_FORMAT_TRAITS[file.format].containsCues ? invalidCues : [];

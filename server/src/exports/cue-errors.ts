@@ -1,10 +1,9 @@
-import { validateCues } from '../../../core/cues/validation.ts';
+import { listInvalidCues } from '../../../core/cues/validation.ts';
 import { EXPORT_FORMAT_TRAITS } from '../../../core/export-formats.ts';
 import type { Queryable } from '../database/database.ts';
 import type { ProjectRecord } from '../projects/project-record.ts';
 import { loadCueContext } from '../subtitles/cue-context.ts';
-import { listCues } from '../subtitles/queries.ts';
-import type { ExportSettings } from './queries.ts';
+import { listCueContents, type ExportSettings } from './queries.ts';
 
 /** Returns the number of cues whose errors block an export with `settings`. */
 export async function countBlockingCues(
@@ -13,7 +12,9 @@ export async function countBlockingCues(
   { format, language, overridesCueErrors }: ExportSettings,
 ): Promise<number> {
   if (overridesCueErrors || !EXPORT_FORMAT_TRAITS[format].containsCues) return 0;
-  const cues = await listCues(database, project.id, language);
-  const context = await loadCueContext(database, project, language);
-  return validateCues(cues, context).filter(({ errors }) => errors.length > 0).length;
+  const [cues, context] = await Promise.all([
+    listCueContents(database, project.id, language),
+    loadCueContext(database, project, language),
+  ]);
+  return listInvalidCues(cues, context).length;
 }

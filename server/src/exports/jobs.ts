@@ -5,7 +5,7 @@ import type { Transaction } from '../database/database.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { ExportDocument } from '../formats/export-document.ts';
 import { saveProjectFile } from '../media/save-project-file.ts';
-import { lockProject } from '../projects/queries.ts';
+import { findProjectById } from '../projects/queries.ts';
 import type { Job } from '../queue/job.ts';
 import { useTemporaryDirectory } from '../storage/temporary-directory.ts';
 import { countBlockingCues } from './cue-errors.ts';
@@ -27,15 +27,15 @@ const INTERNAL_FAILURE_REASON = 'The export failed because of a problem on the s
 
 /** Cues can change while an export waits in the queue, so they are validated again here. */
 async function loadValidatedDocument(
-  transaction: Transaction,
+  snapshot: Transaction,
   pendingExport: PendingExport,
 ): Promise<ExportDocument | undefined> {
-  const project = await lockProject(transaction, pendingExport.projectId);
+  const project = await findProjectById(snapshot, pendingExport.projectId);
   if (!project) return undefined;
-  if ((await countBlockingCues(transaction, project, pendingExport)) > 0) {
+  if ((await countBlockingCues(snapshot, project, pendingExport)) > 0) {
     throw new InvalidInputError(NEW_CUE_ERRORS_REASON);
   }
-  return loadExportDocument(transaction, project, pendingExport);
+  return loadExportDocument(snapshot, project, pendingExport);
 }
 
 async function runExport(
@@ -45,8 +45,8 @@ async function runExport(
 ): Promise<void> {
   const { database } = dependencies;
   const { id, projectId } = pendingExport;
-  const document = await database.runTransaction((transaction) =>
-    loadValidatedDocument(transaction, pendingExport),
+  const document = await database.readSnapshot((snapshot) =>
+    loadValidatedDocument(snapshot, pendingExport),
   );
   if (!document) return;
 

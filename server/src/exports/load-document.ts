@@ -4,9 +4,8 @@ import type { Transaction } from '../database/database.ts';
 import { getMediaTimebase } from '../ffmpeg/probe.ts';
 import type { ExportDocument, ExportMedia } from '../formats/export-document.ts';
 import type { ProjectRecord } from '../projects/project-record.ts';
-import { listCues } from '../subtitles/queries.ts';
 import { listSegments } from '../transcripts/queries.ts';
-import type { ExportSettings } from './queries.ts';
+import { listCueContents, type ExportSettings } from './queries.ts';
 import { groupTranslatedSentences } from './translated-paragraphs.ts';
 
 function describeMedia(project: ProjectRecord): ExportMedia {
@@ -24,19 +23,19 @@ function describeMedia(project: ProjectRecord): ExportMedia {
 }
 
 async function loadParagraphs(
-  transaction: Transaction,
+  snapshot: Transaction,
   project: ProjectRecord,
   language: string,
 ): Promise<SegmentContent[]> {
-  const sourceParagraphs = await listSegments(transaction, project.id, project.language);
+  const sourceParagraphs = await listSegments(snapshot, project.id, project.language);
   if (language === project.language) return sourceParagraphs;
-  const sentences = await listSegments(transaction, project.id, language);
+  const sentences = await listSegments(snapshot, project.id, language);
   return groupTranslatedSentences(sentences, sourceParagraphs);
 }
 
-/** Needs the project's lock, so that the document never contains half of an edit. */
+/** Reads one snapshot, so that the document never contains half of an edit. */
 export async function loadExportDocument(
-  transaction: Transaction,
+  snapshot: Transaction,
   project: ProjectRecord,
   { language, options }: ExportSettings,
 ): Promise<ExportDocument> {
@@ -46,11 +45,11 @@ export async function loadExportDocument(
     timebase: project.timebase,
     media: describeMedia(project),
     sourceClipRef: project.sourceClipRef,
-    segments: await loadParagraphs(transaction, project, language),
-    cues: await listCues(transaction, project.id, language),
-    selects: await listRanges(transaction, project.id),
-    bookmarks: await listBookmarks(transaction, project.id),
-    notes: await listNotes(transaction, project.id),
+    segments: await loadParagraphs(snapshot, project, language),
+    cues: await listCueContents(snapshot, project.id, language),
+    selects: await listRanges(snapshot, project.id),
+    bookmarks: await listBookmarks(snapshot, project.id),
+    notes: await listNotes(snapshot, project.id),
     options,
   };
 }

@@ -1,10 +1,13 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, afterEach, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { deleteExpiredExportsJob } from '../../src/exports/jobs.ts';
+import { deleteExpiredExportsJob, textExportJob } from '../../src/exports/jobs.ts';
+import { insertExport } from '../../src/exports/queries.ts';
 import type { ExportJob } from '../../src/exports/schemas.ts';
 import { getExportFileKey } from '../../src/exports/storage-keys.ts';
 import { probeMedia } from '../../src/ffmpeg/probe.ts';
+import { acquireProjectLock } from '../../src/projects/queries.ts';
+import { createOptions } from '../formats/support/documents.ts';
 import { createMember, createUser, waitUntil, type TestUser } from '../support/test-client.ts';
 import { getTestMediaPath } from '../support/test-media.ts';
 import { runJob, startTestServer } from '../support/test-server.ts';
@@ -87,6 +90,19 @@ describe('a text export', () => {
     const job = await runExport(owner, projectId);
 
     expect(job.status).toBe('ready');
+  });
+
+  it("is built while an edit holds the project's lock", async () => {
+    const settings = { projectId, format: 'srt', language: 'en', overridesCueErrors: false } as const;
+    const job = await insertExport(database, owner.id, { ...settings, options: createOptions({}) });
+
+    await database.runTransaction(async (transaction) => {
+      await acquireProjectLock(transaction, projectId);
+      await textExportJob.run({ exportId: job.id }, server.dependencies, new AbortController().signal);
+    });
+
+    const { body } = await owner.api.get(`/projects/${projectId}/exports/${job.id}`);
+    expect(body.status).toBe('ready');
   });
 
   it('cannot be downloaded after it expires', async () => {
