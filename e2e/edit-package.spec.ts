@@ -49,3 +49,14 @@ test('matches media to the clips and transcribes them in one order', async ({
 
   for (const name of CLIP_NAMES) await expect(getProjectCard(page, name, 'Ready')).toBeVisible();
 });
+
+test('scrolls past the clips to the missing language', async ({ server, openApp }) => {
+  const page = await openApp(await server.createUser());
+  await page.setViewportSize({ width: 360, height: 640 });
+  await page.getByRole('button', { name: 'Import media' }).click();
+  await chooseFiles(page, PACKAGE_FILE);
+
+  await page.getByRole('button', { name: 'Next' }).click();
+
+  await expect(page.getByRole('radio', { name: 'English' })).toBeInViewport();
+});

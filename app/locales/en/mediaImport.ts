@@ -19,6 +19,10 @@ export const mediaImport = {
   tooLong: 'This recording is {{length}} long. The limit is 6 hours.',
   unreadable:
     'Your phone can’t read this file’s length. It may be damaged, or need converting to MP4, MOV, M4A, MP3 or WAV.',
+  unzippedBundle: 'Compress this bundle in Files or on your computer, then choose the ZIP file.',
+  otherEditFormat:
+    'Cuefinch reads edits as XML. Export XML from Final Cut Pro, Premiere Pro or Resolve, or choose the recordings themselves.',
+  subtitleFile: 'Import the recording first, then add this file in its subtitle editor.',
   storeFailed: '{{name}} couldn’t be saved. Check that your phone has free storage.',
 
   spokenLanguage: 'Spoken language',

@@ -20,9 +20,15 @@ const FRAME_RATE_OPTIONS = STANDARD_FRAME_RATES.map((frameRate) => ({
 interface ImportOptionsProps {
   hasAudioFile: boolean;
   hasEditPackage: boolean;
+  /** Receives the offset of the language section in the screen's content. */
+  onLanguageLayout: (offsetY: number) => void;
 }
 
-export function ImportOptions({ hasAudioFile, hasEditPackage }: ImportOptionsProps): ReactNode {
+export function ImportOptions({
+  hasAudioFile,
+  hasEditPackage,
+  onLanguageLayout,
+}: ImportOptionsProps): ReactNode {
   const { t } = useTranslation();
   const { control } = useFormContext<ImportFormValues>();
   const { field: language } = useController({ control, name: 'language' });
@@ -30,7 +36,9 @@ export function ImportOptions({ hasAudioFile, hasEditPackage }: ImportOptionsPro
   const { field: wholeFile } = useController({ control, name: 'transcribesWholeFile' });
   return (
     <>
-      <SectionTitle>{t('mediaImport.spokenLanguage')}</SectionTitle>
+      <View onLayout={({ nativeEvent }) => onLanguageLayout(nativeEvent.layout.y)}>
+        <SectionTitle>{t('mediaImport.spokenLanguage')}</SectionTitle>
+      </View>
       <SpokenLanguageGrid selectedCode={language.value} onSelect={language.onChange} />
 
       <SectionTitle>{t('mediaImport.options')}</SectionTitle>

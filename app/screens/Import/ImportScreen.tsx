@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Button } from '../../components/Button.tsx';
 import { DiscardGuard } from '../../components/DiscardGuard.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
@@ -31,6 +32,8 @@ export function ImportScreen({ navigation }: MainScreenProps<'Import'>): ReactNo
   });
   const { errors, dirtyFields } = form.formState;
   const draftImport = useDraftImport();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const [languageOffsetY, setLanguageOffsetY] = useState(0);
 
   const selection = useImportSelection();
   const { mediaFiles, picker } = selection;
@@ -58,6 +61,12 @@ export function ImportScreen({ navigation }: MainScreenProps<'Import'>): ReactNo
     });
   }
 
+  function submitForm(): void {
+    void form.handleSubmit(createDrafts, ({ language }) => {
+      if (language) scrollViewRef.current?.scrollTo({ y: languageOffsetY });
+    })();
+  }
+
   const footer = (
     <>
       {errors.language?.message ? <Notice tone="error" message={errors.language.message} /> : null}
@@ -66,12 +75,12 @@ export function ImportScreen({ navigation }: MainScreenProps<'Import'>): ReactNo
         label={t('mediaImport.next')}
         isDisabled={!canContinue}
         isLoading={draftImport.isPending}
-        onPress={form.handleSubmit(createDrafts)}
+        onPress={submitForm}
       />
     </>
   );
   return (
-    <ScrollScreen title={t('mediaImport.title')} footer={footer}>
+    <ScrollScreen title={t('mediaImport.title')} footer={footer} scrollViewRef={scrollViewRef}>
       <StepBar stepNumber={1} stepCount={2} />
       {isUnavailable && (
         <Notice tone="warning" message={t('mediaImport.transcriptionUnavailable')} />
@@ -89,6 +98,7 @@ export function ImportScreen({ navigation }: MainScreenProps<'Import'>): ReactNo
           <ImportOptions
             hasAudioFile={mediaFiles.some(({ hasVideo }) => !hasVideo)}
             hasEditPackage={clips.length > 0}
+            onLanguageLayout={setLanguageOffsetY}
           />
         </FormProvider>
       )}

@@ -13,6 +13,15 @@ import type { DeviceFile, FileService, MediaMetadata } from '../device/FileServi
 import { getExtension } from './fileNames.ts';
 
 const EDIT_PACKAGE_EXTENSIONS = ['.fcpxml', '.xml', '.zip'];
+/** Files of video editors that are neither media nor an edit package that can be uploaded. */
+const UNSUPPORTED_FILE_TYPES = [
+  { messageKey: 'unzippedBundle', extensions: ['.fcpxmld'] },
+  {
+    messageKey: 'otherEditFormat',
+    extensions: ['.aaf', '.avb', '.drp', '.drt', '.edl', '.otio', '.prproj'],
+  },
+  { messageKey: 'subtitleFile', extensions: ['.srt', '.vtt'] },
+] as const;
 /** Covers the upload of the largest package on a mobile connection. */
 const EDIT_PACKAGE_TIMEOUT_MS = 5 * 60 * 1000;
 
@@ -26,12 +35,20 @@ function assertFileSize(file: DeviceFile, maxSizeBytes: number): void {
   }
 }
 
+function assertSupportedType(file: DeviceFile): void {
+  const fileType = UNSUPPORTED_FILE_TYPES.find(({ extensions }) =>
+    extensions.some((extension) => extension === getExtension(file.name)),
+  );
+  if (fileType) throw new InvalidInputError(t(`mediaImport.${fileType.messageKey}`));
+}
+
 export function isEditPackage(file: DeviceFile): boolean {
   return EDIT_PACKAGE_EXTENSIONS.includes(getExtension(file.name));
 }
 
 /** Throws an InvalidInputError for media that is unreadable or beyond the limits. */
 export async function inspectMedia(files: FileService, file: DeviceFile): Promise<PickedMedia> {
+  assertSupportedType(file);
   assertFileSize(file, MAX_MEDIA_SIZE_BYTES);
   const metadata = file.sizeBytes > 0 ? await files.readMediaMetadata(file) : null;
   if (!metadata) throw new InvalidInputError(t('mediaImport.unreadable'));

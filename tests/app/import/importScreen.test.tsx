@@ -39,6 +39,18 @@ describe('choosing files', () => {
     expect(screen.getByLabelText('Next')).toBeDisabled();
   });
 
+  it.each([
+    ['Rough cut.fcpxmld', /Compress this bundle/],
+    ['Rough cut.EDL', /reads edits as XML/],
+    ['Interview.srt', /in its subtitle editor/],
+  ])('says what to do with %s', async (name, expectedMessage) => {
+    const { device } = await openImport();
+
+    await chooseFiles(device, [{ name, content: 'text' }]);
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
   it('links to Settings when access to Photos is denied', async () => {
     const { device } = await openImport();
     device.files.isPhotoAccessDenied = true;
