@@ -4,6 +4,8 @@ import { burnInSubtitles } from '../ffmpeg/burn-in.ts';
 import type { ExportDocument } from '../formats/export-document.ts';
 import { describeBurnedInFile, writeExportFile } from '../formats/export-file.ts';
 import { getMediaKey } from '../media/storage-keys.ts';
+import { getMediaAtProjectRate } from '../projects/project-record.ts';
+import { findProjectById } from '../projects/queries.ts';
 import { runWithProgressReports } from '../queue/progress-reports.ts';
 import { saveExportProgress, type FileMetadata, type PendingExport } from './queries.ts';
 
@@ -19,6 +21,10 @@ async function renderBurnedInVideo(
   { database, logger, storage }: Dependencies,
   { pendingExport, document, outputPath, signal }: RenderRequest,
 ): Promise<void> {
+  const project = await findProjectById(database, pendingExport.projectId);
+  const media = project && getMediaAtProjectRate(project);
+  if (!media) throw new Error(`Project ${pendingExport.projectId} has no measured media`);
+
   let progress = 0;
   const saveProgress = (): Promise<boolean> =>
     saveExportProgress(database, pendingExport.id, progress);
@@ -26,10 +32,10 @@ async function renderBurnedInVideo(
     storage.useLocalFile(getMediaKey(pendingExport.projectId, 'original'), (mediaPath) =>
       burnInSubtitles({
         mediaPath,
+        media,
         outputPath,
         cues: document.cues,
         language: document.language,
-        frameRate: document.timebase.frameRate,
         signal: AbortSignal.any([signal, cancellationSignal]),
         onProgress(fraction) {
           progress = fraction;

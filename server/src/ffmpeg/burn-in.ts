@@ -1,27 +1,29 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { InvalidInputError } from '../../../core/errors.ts';
 import { countFrames } from '../../../core/frames.ts';
-import type { CueContent, FrameRate } from '../../../core/model.ts';
+import type { CueContent } from '../../../core/model.ts';
 import { SCRIPT_MS_PER_FRAME, writeBurnInScript } from '../formats/writers/burn-in-script.ts';
+import { useTemporaryDirectory } from '../storage/temporary-directory.ts';
 import type { VideoStreamInfo } from './probe-video.ts';
-import { probeMedia } from './probe.ts';
+import type { MediaInfo } from './probe.ts';
 import { buildInputArguments, streamProgramOutput } from './process.ts';
 import { buildStereoMixArguments } from './stereo-mix.ts';
 import { buildDisplayFilter, buildFrameGridFilter } from './video-filters.ts';
 
 export interface BurnInRequest {
   mediaPath: string;
+  /** Its video's `frameRate` is that of the cues, and becomes the output's constant rate. */
+  media: MediaInfo;
   outputPath: string;
   cues: readonly CueContent[];
   language: string;
-  /** The rate at which the cues' frames are counted, and the constant rate of the output. */
-  frameRate: FrameRate;
   signal?: AbortSignal;
   /** Receives the completed fraction, from 0 to 1. */
   onProgress?: (fraction: number) => void;
 }
+
+export const VIDEO_ENCODER_ARGUMENTS = ['-c:v', 'libx264', '-preset', 'veryfast', '-crf', '20'];
 
 /** Relative to FFmpeg's working directory, so that no path needs filter-graph escaping. */
 const SCRIPT_FILE_NAME = 'subtitles.ass';
@@ -29,10 +31,11 @@ const SCRIPT_FILE_NAME = 'subtitles.ass';
 const MAX_SIDE_PIXELS = 4096;
 const PROGRESS_FRAME_PATTERN = /^frame=(\d+)\n/m;
 
-function buildVideoFilter(video: VideoStreamInfo, frameRate: FrameRate): string {
+function buildVideoFilter(video: VideoStreamInfo): string {
+  const { frameRate } = video;
   return [
     'yadif=deint=interlaced',
-    buildFrameGridFilter({ ...video, frameRate }),
+    buildFrameGridFilter(video),
     buildDisplayFilter(video, MAX_SIDE_PIXELS),
     // Moves each frame to the middle of its script time, draws, and restores its real time.
     `settb=1/1000,setpts=(N+0.5)*${SCRIPT_MS_PER_FRAME}`,
@@ -43,16 +46,16 @@ function buildVideoFilter(video: VideoStreamInfo, frameRate: FrameRate): string 
 
 /** Writes an H.264 MP4 that shows each cue from its `startFrame` up to, not on, its `endFrame`. */
 export async function burnInSubtitles(request: BurnInRequest): Promise<void> {
-  const { mediaPath, outputPath, cues, language, frameRate, signal, onProgress } = request;
-  const media = await probeMedia(mediaPath, signal);
-  if (!media.video)
-    throw new InvalidInputError('This recording has no picture to put subtitles on.');
+  const { mediaPath, media, outputPath, cues, language, signal, onProgress } = request;
+  const { video } = media;
+  if (!video) throw new InvalidInputError('This recording has no picture to put subtitles on.');
 
+  const { frameRate } = video;
   const ffmpegArguments = [
     ...['-nostdin', '-copyts', ...buildInputArguments(mediaPath)],
-    ...['-map', `0:${media.video.index}`, '-vf', buildVideoFilter(media.video, frameRate)],
+    ...['-map', `0:${video.index}`, '-vf', buildVideoFilter(video)],
     ...['-r', `${frameRate.numerator}/${frameRate.denominator}`],
-    ...['-c:v', 'libx264', '-preset', 'veryfast', '-crf', '20'],
+    ...VIDEO_ENCODER_ARGUMENTS,
     ...[...buildStereoMixArguments(media), '-b:a', '192k'],
     // A camera's metadata can include its location, and this file is made to be shared.
     ...['-map_metadata', '-1', '-movflags', '+faststart'],
@@ -60,11 +63,10 @@ export async function burnInSubtitles(request: BurnInRequest): Promise<void> {
   ];
   const frameCount = countFrames(media.durationSec, frameRate);
 
-  const scriptDirectory = await mkdtemp(join(tmpdir(), 'cuefinch-burn-in-'));
-  try {
+  await useTemporaryDirectory(async (scriptDirectory) => {
     await writeFile(
       join(scriptDirectory, SCRIPT_FILE_NAME),
-      writeBurnInScript(cues, language, media.video),
+      writeBurnInScript(cues, language, video),
     );
     const reports = streamProgramOutput('ffmpeg', ffmpegArguments, {
       signal,
@@ -74,7 +76,5 @@ export async function burnInSubtitles(request: BurnInRequest): Promise<void> {
       const match = PROGRESS_FRAME_PATTERN.exec(report.toString());
       if (match) onProgress?.(Math.min(1, Number(match[1]) / frameCount));
     }
-  } finally {
-    await rm(scriptDirectory, { recursive: true });
-  }
+  });
 }

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, describe, expect, it } from 'vitest';
 import { burnInSubtitles, type BurnInRequest } from '../../src/ffmpeg/burn-in.ts';
+import { probeMedia } from '../../src/ffmpeg/probe.ts';
 import { runProgram } from '../../src/ffmpeg/process.ts';
 import { FPS_23_976, FPS_25, FPS_29_97 } from './support/documents.ts';
 
@@ -22,9 +23,14 @@ async function generateMedia(fileName: string, ffmpegArguments: string) {
   return mediaPath;
 }
 
-function createRequest(mediaPath: string, text = 'HELLO'): BurnInRequest {
+/** Burns in one cue on frames 100 to 150. */
+async function burnInCue(
+  mediaPath: string,
+  { text = 'HELLO', onProgress }: { text?: string } & Pick<BurnInRequest, 'onProgress'> = {},
+) {
+  const media = await probeMedia(mediaPath);
   const cues = [{ startFrame: 100, endFrame: 150, text }];
-  return { mediaPath, outputPath, cues, language: 'en', frameRate: FPS_25 };
+  await burnInSubtitles({ mediaPath, media, outputPath, cues, language: 'en', onProgress });
 }
 
 async function findNonBlackFrames() {
@@ -55,7 +61,7 @@ describe('burnInSubtitles', () => {
       const rate = `${frameRate.numerator}/${frameRate.denominator}`;
       const mediaPath = await generateMedia('rate.mov', `${BLACK_VIDEO}:rate=${rate} ${TONE}`);
 
-      await burnInSubtitles({ ...createRequest(mediaPath), frameRate });
+      await burnInCue(mediaPath);
 
       expect(await findNonBlackFrames()).toEqual({ firstFrame: 100, lastFrame: 149 });
     },
@@ -66,7 +72,7 @@ describe('burnInSubtitles', () => {
     async (text) => {
       const mediaPath = await generateMedia('text.mov', `${BLACK_VIDEO} ${TONE}`);
 
-      await burnInSubtitles(createRequest(mediaPath, text));
+      await burnInCue(mediaPath, { text });
 
       expect(await findNonBlackFrames()).toEqual({ firstFrame: 100, lastFrame: 149 });
     },
@@ -76,7 +82,7 @@ describe('burnInSubtitles', () => {
     const flashOnFrame50 = "-vf drawbox=color=white:enable='eq(n,50)'";
     const mediaPath = await generateMedia('offset.ts', `${BLACK_VIDEO} ${TONE} ${flashOnFrame50}`);
 
-    await burnInSubtitles(createRequest(mediaPath));
+    await burnInCue(mediaPath);
 
     expect(await findNonBlackFrames()).toEqual({ firstFrame: 50, lastFrame: 149 });
   });
@@ -87,7 +93,7 @@ describe('burnInSubtitles', () => {
       `${BLACK_VIDEO} -f lavfi -i anullsrc ${TONE} -map 0 -map 1 -map 2`,
     );
 
-    await burnInSubtitles(createRequest(mediaPath));
+    await burnInCue(mediaPath);
 
     const samples = await runProgram('ffmpeg', ['-i', outputPath, '-t', '0.5', '-f', 's8', '-']);
     expect(Math.max(...new Int8Array(samples))).toBeGreaterThan(10);
@@ -97,10 +103,7 @@ describe('burnInSubtitles', () => {
     const mediaPath = await generateMedia('progress.mov', `${BLACK_VIDEO} ${TONE}`);
     const fractions: number[] = [];
 
-    await burnInSubtitles({
-      ...createRequest(mediaPath),
-      onProgress: (fraction) => fractions.push(fraction),
-    });
+    await burnInCue(mediaPath, { onProgress: (fraction) => fractions.push(fraction) });
 
     expect(fractions.at(-1)).toBeCloseTo(1, 1);
   });
@@ -108,6 +111,6 @@ describe('burnInSubtitles', () => {
   it('rejects media without a picture', async () => {
     const mediaPath = await generateMedia('sound.wav', TONE);
 
-    await expect(burnInSubtitles(createRequest(mediaPath))).rejects.toThrow('no picture');
+    await expect(burnInCue(mediaPath)).rejects.toThrow('no picture');
   });
 });
