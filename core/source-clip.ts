@@ -12,6 +12,9 @@ export interface SourceClipRef {
   /** FCPXML `asset@start`, such as "172800123/48000s". A sound file can start between frames. */
   assetStart: string | null;
   reelName: string | null;
+  /** These two describe the editor's file, if the package does. The upload can be a smaller copy. */
+  pictureSize?: { width: number; height: number };
+  audioChannelCount?: number;
   /** The media file's own rate and start timecode. A sound file takes the package's rate. */
   timebase: Timebase;
   /** Sorted, disjoint and never empty, in frames at `timebase.frameRate`. */

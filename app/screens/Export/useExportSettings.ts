@@ -71,10 +71,7 @@ export function useExportSettings(initialLanguage: string): ExportSettings {
 export function useBlockingCues({ language, file }: ExportSettings): readonly Cue[] {
   const cues = useLanguageRows('cues', language);
   const context = useCueContext(language);
-  const invalidCues = useMemo(
-    () => listInvalidCues(cues, context),
-    [cues, context],
-  );
+  const invalidCues = useMemo(() => listInvalidCues(cues, context), [cues, context]);
   return EXPORT_FORMAT_TRAITS[file.format].containsCues ? invalidCues : [];
 }
 

@@ -75,6 +75,8 @@ export const sourceClipRefSchema = z
     assetUid: textSchema.nullable(),
     assetStart: textSchema.nullable(),
     reelName: textSchema.nullable(),
+    pictureSize: z.object({ width: z.int().positive(), height: z.int().positive() }).optional(),
+    audioChannelCount: z.int().positive().optional(),
     timebase: timebaseSchema,
     ranges: z.array(frameRangeSchema).min(1),
   })

@@ -93,12 +93,21 @@ describe('a text export', () => {
   });
 
   it("is built while an edit holds the project's lock", async () => {
-    const settings = { projectId, format: 'srt', language: 'en', overridesCueErrors: false } as const;
+    const settings = {
+      projectId,
+      format: 'srt',
+      language: 'en',
+      overridesCueErrors: false,
+    } as const;
     const job = await insertExport(database, owner.id, { ...settings, options: createOptions({}) });
 
     await database.runTransaction(async (transaction) => {
       await acquireProjectLock(transaction, projectId);
-      await textExportJob.run({ exportId: job.id }, server.dependencies, new AbortController().signal);
+      await textExportJob.run(
+        { exportId: job.id },
+        server.dependencies,
+        new AbortController().signal,
+      );
     });
 
     const { body } = await owner.api.get(`/projects/${projectId}/exports/${job.id}`);

@@ -88,6 +88,17 @@ describe.each(['fcpxml', 'xmeml'] as const)('%s re-import', (format) => {
     expect(readClips(xml)[0].sourceClipRef.mediaUrl).toBe(expectedUrl);
   });
 
+  it("declares the editor's picture and channels when only the sound was uploaded", async () => {
+    const original = { pictureSize: { width: 3840, height: 2160 }, audioChannelCount: 4 };
+
+    const xml = await exportText(format, {
+      media: { ...VIDEO_MEDIA, pictureSize: null, audioChannelCount: 1 },
+      sourceClipRef: { ...IMPORTED_CLIP, ...original },
+    });
+
+    expect(readClips(xml)[0].sourceClipRef).toMatchObject(original);
+  });
+
   it('ends a select before the partial last frame of a sound file', async () => {
     const media = { ...VIDEO_MEDIA, pictureSize: null, durationSec: 10.02 };
 

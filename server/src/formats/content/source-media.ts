@@ -2,11 +2,13 @@ import { convertFrameToSeconds, convertSecondsToFrame } from '../../../../core/f
 import type { FrameRange, Timebase } from '../../../../core/model.ts';
 import type { SourceClipRef } from '../../../../core/source-clip.ts';
 import { supportsDropFrame } from '../../../../core/timecode.ts';
-import type { ExportDocument } from '../export-document.ts';
+import type { ExportDocument, ExportMedia } from '../export-document.ts';
 import { toSingleLine } from '../text.ts';
 
 /** The media file as an editor knows it. */
-export interface SourceMedia extends Omit<SourceClipRef, 'ranges'> {
+export interface SourceMedia extends Omit<SourceClipRef, 'ranges' | 'pictureSize'> {
+  pictureSize: ExportMedia['pictureSize'];
+  audioChannelCount: number;
   /** Excludes a partial last frame: an editor rejects a cut that ends after its media. */
   frameCount: number;
 }
@@ -47,6 +49,8 @@ export function getSourceMedia({ sourceClipRef, media, timebase }: ExportDocumen
     return {
       ...sourceClipRef,
       mediaUrl: encodeFileUrl(sourceClipRef.mediaUrl),
+      pictureSize: sourceClipRef.pictureSize ?? media.pictureSize,
+      audioChannelCount: sourceClipRef.audioChannelCount ?? media.audioChannelCount,
       timebase: convertTimebase(sourceClipRef.timebase, timebase),
       frameCount,
     };
@@ -61,6 +65,8 @@ export function getSourceMedia({ sourceClipRef, media, timebase }: ExportDocumen
     assetUid: null,
     assetStart: null,
     reelName: null,
+    pictureSize: media.pictureSize,
+    audioChannelCount: media.audioChannelCount,
     timebase: { ...timebase, startTimecodeFrame: media.startTimecodeFrame },
     frameCount,
   };

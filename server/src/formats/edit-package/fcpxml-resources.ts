@@ -6,8 +6,9 @@ import { supportsDropFrame } from '../../../../core/timecode.ts';
 import { toFrameRate } from '../frame-rate.ts';
 import { quoteExcerpt } from '../input-file.ts';
 import { findChild, findChildren, findDescendants, getChildElements } from '../xml/query-xml.ts';
-import { getFileName } from './media-url.ts';
 import { readTime } from './fcpxml-timing.ts';
+import { getKnownCharacteristics } from './media-characteristics.ts';
+import { getFileName } from './media-url.ts';
 import type { MediaSource } from './timeline.ts';
 
 const REEL_METADATA_KEY = 'com.apple.proapps.studio.reel';
@@ -72,6 +73,7 @@ export class FcpxmlResources {
 
     const fileName = getFileName(mediaUrl);
     const frameRate = this.findFrameRate(asset) ?? this.packageFrameRate;
+    const format = this.resourceById.get(asset.attributes.format);
     const originSec = readTime(asset, 'start') ?? 0;
     return {
       clip: {
@@ -81,6 +83,11 @@ export class FcpxmlResources {
         assetUid: asset.attributes.uid ?? null,
         assetStart: asset.attributes.start ?? null,
         reelName: findReelName(clip) || findReelName(asset) || null,
+        ...getKnownCharacteristics({
+          width: Number(format?.attributes.width),
+          height: Number(format?.attributes.height),
+          audioChannelCount: Number(asset.attributes.audioChannels),
+        }),
         timebase: {
           frameRate,
           isDropFrame: clip.attributes.tcFormat === 'DF' && supportsDropFrame(frameRate),

@@ -2,7 +2,8 @@ import { XmlElement } from '@rgrove/parse-xml';
 import { convertFrameToSeconds, convertSecondsToFrame } from '../../../../core/frames.ts';
 import type { FrameRate, Timebase } from '../../../../core/model.ts';
 import { parseTimecode, supportsDropFrame } from '../../../../core/timecode.ts';
-import { findChild, findText } from '../xml/query-xml.ts';
+import { findChild, findChildren, findText } from '../xml/query-xml.ts';
+import { getKnownCharacteristics } from './media-characteristics.ts';
 import { getFileName } from './media-url.ts';
 import type { MediaSource } from './timeline.ts';
 import { readFrameRate, readSeconds } from './xmeml-values.ts';
@@ -30,6 +31,14 @@ function hasSound(file: XmlElement, clip: XmlElement): boolean {
   return isOnAudioTrack || findChild(file, 'media', 'audio') !== undefined;
 }
 
+/** Premiere writes one `audio` element for each mono stream. */
+function countAudioChannels(file: XmlElement): number {
+  return findChildren(findChild(file, 'media'), 'audio').reduce(
+    (sum, audio) => sum + Number(findText(audio, 'channelcount')),
+    0,
+  );
+}
+
 /** Returns `file` with the name of `clip`, or null if it has no path or no sound. */
 export function readMediaSource(
   file: XmlElement,
@@ -42,6 +51,7 @@ export function readMediaSource(
   const fileName = getFileName(mediaUrl);
   const fileRate = readFrameRate(file) ?? readFrameRate(clip) ?? packageFrameRate;
   const isSoundOnly = findChild(file, 'media') && !findChild(file, 'media', 'video');
+  const picture = findChild(file, 'media', 'video', 'samplecharacteristics');
   return {
     clip: {
       clipName: findText(clip, 'name') ?? fileName,
@@ -50,6 +60,11 @@ export function readMediaSource(
       assetUid: null,
       assetStart: null,
       reelName: findText(file, 'timecode', 'reel', 'name') ?? null,
+      ...getKnownCharacteristics({
+        width: Number(findText(picture, 'width')),
+        height: Number(findText(picture, 'height')),
+        audioChannelCount: countAudioChannels(file),
+      }),
       timebase: readTimebase(file, isSoundOnly ? packageFrameRate : fileRate),
     },
     originSec: 0,

@@ -1,6 +1,6 @@
 import { buildEditList, type EditEvent } from '../content/edit-list.ts';
-import { getSourceMedia } from '../content/source-media.ts';
-import type { ExportDocument, ExportMedia } from '../export-document.ts';
+import { getSourceMedia, type SourceMedia } from '../content/source-media.ts';
+import type { ExportDocument } from '../export-document.ts';
 import { toSingleLine } from '../text.ts';
 import { formatEdl, formatEventLine, formatTimecodePair } from './cmx3600.ts';
 
@@ -9,7 +9,7 @@ const VALID_REEL = /^\w{1,8}$/;
 /** The "auxiliary source" reel, which editors link by the FROM CLIP NAME comment. */
 const DEFAULT_REEL = 'AX';
 
-function getChannels({ pictureSize, audioChannelCount }: ExportMedia): string {
+function getChannels({ pictureSize, audioChannelCount }: SourceMedia): string {
   if (audioChannelCount === 1) return pictureSize ? 'B' : 'A';
   return pictureSize ? 'AA/V' : 'AA';
 }
@@ -29,7 +29,7 @@ export function writeEdl(document: ExportDocument): string | string[] {
     formatEventLine({
       eventNumber: index + 1,
       reel: source.reelName && VALID_REEL.test(source.reelName) ? source.reelName : DEFAULT_REEL,
-      channels: getChannels(document.media),
+      channels: getChannels(source),
       sourceTimecodes: formatTimecodePair(event, sourceTimebase),
       recordTimecodes: formatTimecodePair(event.record, recordTimebase),
     }),

@@ -31,16 +31,16 @@ function getTimecodeFormat({ isDropFrame }: Timebase): string {
 }
 
 function buildResources(media: ExportMedia, source: SourceMedia): XmlNode {
-  const { width, height } = media.pictureSize ?? DEFAULT_PICTURE_SIZE;
+  const { width, height } = source.pictureSize ?? DEFAULT_PICTURE_SIZE;
   const assetAttributes = {
     id: ASSET_ID,
     name: source.clipName,
     uid: source.assetUid,
     ...formatSourceRange({ startFrame: 0, endFrame: source.frameCount }, source),
-    ...(media.pictureSize && { hasVideo: 1, format: FORMAT_ID }),
+    ...(source.pictureSize && { hasVideo: 1, format: FORMAT_ID }),
     hasAudio: 1,
     audioSources: 1,
-    audioChannels: media.audioChannelCount,
+    audioChannels: source.audioChannelCount,
     audioRate: media.audioSampleRate,
   };
   return createNode('resources', {}, [

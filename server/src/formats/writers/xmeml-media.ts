@@ -31,8 +31,8 @@ export function buildTimecode(timebase: Timebase, reelName: string | null): XmlN
   ]);
 }
 
-export function buildVideoCharacteristics({ media, timebase }: ExportDocument): XmlNode {
-  const { width, height } = media.pictureSize ?? DEFAULT_PICTURE_SIZE;
+export function buildVideoCharacteristics({ pictureSize, timebase }: SourceMedia): XmlNode {
+  const { width, height } = pictureSize ?? DEFAULT_PICTURE_SIZE;
   return createNode('samplecharacteristics', {}, [
     buildRate(timebase.frameRate),
     ...createFields({ width, height, pixelaspectratio: 'square' }),
@@ -45,16 +45,16 @@ export function buildAudioCharacteristics({ media }: ExportDocument): XmlNode {
 }
 
 export function buildFileDefinition(document: ExportDocument, source: SourceMedia): XmlNode {
-  const video = createNode('video', {}, [buildVideoCharacteristics(document)]);
+  const video = createNode('video', {}, [buildVideoCharacteristics(source)]);
   const audio = createNode('audio', {}, [
     buildAudioCharacteristics(document),
-    ...createFields({ channelcount: document.media.audioChannelCount }),
+    ...createFields({ channelcount: source.audioChannelCount }),
   ]);
   return createNode('file', { id: FILE_ID }, [
     ...createFields({ name: source.fileName, pathurl: source.mediaUrl }),
     buildRate(source.timebase.frameRate),
     ...createFields({ duration: source.frameCount }),
     buildTimecode(source.timebase, source.reelName),
-    createNode('media', {}, document.media.pictureSize ? [video, audio] : [audio]),
+    createNode('media', {}, source.pictureSize ? [video, audio] : [audio]),
   ]);
 }

@@ -3,7 +3,7 @@ import type { Marker } from '../../../../core/markers.ts';
 import { buildEditList, buildFullLengthList, type EditList } from '../content/edit-list.ts';
 import { listMarkers } from '../content/markers.ts';
 import { getSourceMedia, type SourceMedia } from '../content/source-media.ts';
-import type { ExportDocument, ExportMedia } from '../export-document.ts';
+import type { ExportDocument } from '../export-document.ts';
 import { toSingleLine } from '../text.ts';
 import { createNode, serializeXml, type XmlAttributes, type XmlNode } from '../xml/write-xml.ts';
 import {
@@ -38,7 +38,7 @@ const MAX_AUDIO_TRACK_COUNT = 8;
 const POINT_MARKER_OUT = -1;
 const VIDEO_TRACK: Track = { mediaType: 'video', trackNumber: 1, isStereoChannel: false };
 
-function listTracks({ pictureSize, audioChannelCount }: ExportMedia): Track[] {
+function listTracks({ pictureSize, audioChannelCount }: SourceMedia): Track[] {
   const audioTracks = Array.from(
     { length: Math.min(audioChannelCount, MAX_AUDIO_TRACK_COUNT) },
     (_, index): Track => ({
@@ -141,7 +141,7 @@ function buildSequence(sequence: Sequence): XmlNode {
     buildRate(editList.timebase.frameRate),
     buildTimecode(editList.timebase, null),
     createNode('media', {}, [
-      buildTrackGroup(sequence, 'video', buildVideoCharacteristics(document)),
+      buildTrackGroup(sequence, 'video', buildVideoCharacteristics(sequence.source)),
       buildTrackGroup(sequence, 'audio', buildAudioCharacteristics(document)),
     ]),
     ...sequence.markers.map(buildMarker),
@@ -150,7 +150,7 @@ function buildSequence(sequence: Sequence): XmlNode {
 
 export function writeXmeml(document: ExportDocument): string {
   const source = getSourceMedia(document);
-  const common = { document, source, tracks: listTracks(document.media) };
+  const common = { document, source, tracks: listTracks(source) };
   const sequences = [
     buildSequence({
       ...common,

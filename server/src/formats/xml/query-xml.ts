@@ -1,11 +1,15 @@
-import { XmlElement } from '@rgrove/parse-xml';
+import { XmlElement, type XmlNode } from '@rgrove/parse-xml';
+
+function isElementNamed(node: XmlNode, name: string): node is XmlElement {
+  return node instanceof XmlElement && node.name === name;
+}
 
 export function getChildElements(parent: XmlElement | undefined): XmlElement[] {
   return parent?.children.filter((child) => child instanceof XmlElement) ?? [];
 }
 
 export function findChildren(parent: XmlElement | undefined, name: string): XmlElement[] {
-  return getChildElements(parent).filter((child) => child.name === name);
+  return parent?.children.filter((child) => isElementNamed(child, name)) ?? [];
 }
 
 /** Follows `path`, taking the first child of each name. */
@@ -13,7 +17,10 @@ export function findChild(
   parent: XmlElement | undefined,
   ...path: string[]
 ): XmlElement | undefined {
-  return path.reduce((element, name) => findChildren(element, name).at(0), parent);
+  return path.reduce(
+    (element, name) => element?.children.find((child) => isElementNamed(child, name)),
+    parent,
+  );
 }
 
 /** Returns the trimmed text at `path`, or undefined if the element is missing or empty. */
