@@ -5,19 +5,28 @@ import { buildInputArguments, FfmpegExitError, streamProgramOutput } from './pro
 
 export const SAMPLE_RATE = 16_000;
 
+const FORMAT_CHANGE_MESSAGE =
+  'The sound in this file changes format partway, such as from mono to stereo. Export it again as one continuous file.';
+const MAX_EXCESS_DURATION_SEC = 0.1;
+
+/**
+ * `amerge` requires each input to have a layout. This assigns one and changes no sample, whereas
+ * `pan` remixes a stream that has another layout, and drops the channel that it labels LFE.
+ */
+function buildLayoutFilter({ channelCount }: AudioStreamInfo): string {
+  const channelIndexes = Array.from({ length: channelCount }, (_, index) => index);
+  const channelMask = 2n ** BigInt(channelCount) - 1n;
+  return `channelmap=${channelIndexes.join('|')}:0x${channelMask.toString(16)}`;
+}
+
 /**
  * Places the stream on the media's timeline, with silence before, between and after its packets.
  */
 function buildStreamFilter(stream: AudioStreamInfo, media: MediaInfo): string {
-  const channelMap = Array.from(
-    { length: stream.channelCount },
-    (_, index) => `c${index}=c${index}`,
-  );
   return [
     `asetpts=PTS-(${media.startTimeSec})/TB`,
     `aresample=${SAMPLE_RATE}:async=1:min_hard_comp=0.02:first_pts=0`,
-    // `amerge` requires each input to have a fixed layout; this one changes no sample.
-    `pan=${stream.channelCount}C|${channelMap.join('|')}`,
+    buildLayoutFilter(stream),
     'apad',
     `atrim=end_sample=${Math.round(media.durationSec * SAMPLE_RATE)}`,
   ].join(',');
@@ -70,8 +79,14 @@ export async function* decodeAudio(
     ],
     { signal },
   );
+  let decodedSec = 0;
   try {
     for await (const block of regroupSamples(output, SAMPLE_RATE * channelCount)) {
+      decodedSec += block.length / channelCount / SAMPLE_RATE;
+      // At a change of format, FFmpeg restarts its filters at time 0, which delays what follows.
+      if (decodedSec > media.durationSec + MAX_EXCESS_DURATION_SEC) {
+        throw new InvalidInputError(FORMAT_CHANGE_MESSAGE);
+      }
       yield downmixBlock(block, channelCount);
     }
   } catch (error) {

@@ -1,3 +1,4 @@
+import { appendFile, readFile } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
 import { calculateNorm, concatenateVectors } from '../../src/engines/speech/vectors.ts';
 import { decodeAudio } from '../../src/ffmpeg/audio.ts';
@@ -82,6 +83,26 @@ describe('decodeAudio', () => {
     );
 
     expect(findOnsetSec(await decodeSamples(mediaPath))).toBeCloseTo(1, 2);
+  });
+
+  it.each([
+    [4, '3.1'],
+    [12, '0xfff'],
+    [32, '0xffffffff'],
+  ])('decodes the last of %i channels in layout %s', async (channelCount, layout) => {
+    const source = `aevalsrc=${'0|'.repeat(channelCount - 1)}0.5:channel_layout=${layout}:duration=1`;
+
+    const samples = await decodeSamples(await createMedia('poly.wav', generateInput(source)));
+
+    expect(samples[8000]).toBeCloseTo(0.5, 2);
+  });
+
+  it('rejects audio that changes from mono to stereo', async () => {
+    const mediaPath = await createMedia('mono.aac', generateNoise(2));
+    const stereoPath = await createMedia('stereo.aac', generateNoise(2), ['-ac', '2']);
+    await appendFile(mediaPath, await readFile(stereoPath));
+
+    await expect(decodeSamples(mediaPath)).rejects.toThrow('changes format partway');
   });
 
   it('stops when the signal is aborted', async () => {
