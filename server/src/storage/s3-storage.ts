@@ -1,6 +1,5 @@
 import { createReadStream, createWriteStream } from 'node:fs';
 import { readFile, stat } from 'node:fs/promises';
-import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
@@ -11,8 +10,8 @@ import {
   S3ServiceException,
   type CompletedPart,
 } from '@aws-sdk/client-s3';
+import { shareDownloads } from './shared-downloads.ts';
 import type { ByteRange, Storage, UploadPart } from './storage.ts';
-import { useTemporaryDirectory } from './temporary-directory.ts';
 
 interface S3Settings {
   bucket: string;
@@ -110,13 +109,9 @@ export class S3Storage implements Storage {
     return Body as Readable;
   }
 
-  useLocalFile<Result>(key: string, operation: (path: string) => Promise<Result>): Promise<Result> {
-    return useTemporaryDirectory(async (directory) => {
-      const path = join(directory, 'object');
-      await pipeline(await this.createReadStream(key), createWriteStream(path));
-      return operation(path);
-    });
-  }
+  readonly useLocalFile = shareDownloads(async (key, path) =>
+    pipeline(await this.createReadStream(key), createWriteStream(path)),
+  );
 
   async deleteByPrefix(prefix: string): Promise<void> {
     await this.abortUploads(prefix);

@@ -1,15 +1,19 @@
-import { statSync } from 'node:fs';
-import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { mkdtempSync, statSync } from 'node:fs';
+import { readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 const NAME_PREFIX = 'cuefinch-work-';
 
+export function createTemporaryDirectory(): string {
+  return mkdtempSync(join(tmpdir(), NAME_PREFIX));
+}
+
 /** Calls `operation` with a new directory that is deleted when the operation settles. */
 export async function useTemporaryDirectory<Result>(
   operation: (directory: string) => Promise<Result>,
 ): Promise<Result> {
-  const directory = await mkdtemp(join(tmpdir(), NAME_PREFIX));
+  const directory = createTemporaryDirectory();
   try {
     return await operation(directory);
   } finally {

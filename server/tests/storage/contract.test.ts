@@ -80,6 +80,15 @@ function testStorageContract() {
     expect(await storage.useLocalFile(key, (path) => readFile(path, 'utf8'))).toBe('harbour');
   });
 
+  it('provides one local file until the last of its concurrent users finishes', async () => {
+    await writeObject(key, 'harbour');
+    const content = await storage.useLocalFile(key, async () => {
+      const pathOfFinishedCall = await storage.useLocalFile(key, (path) => Promise.resolve(path));
+      return readFile(pathOfFinishedCall, 'utf8');
+    });
+    expect(content).toBe('harbour');
+  });
+
   it('rejects reading a missing object', async () => {
     await expect(storage.createReadStream(key)).rejects.toThrow();
   });
