@@ -19,9 +19,9 @@ export interface AccountServices {
 }
 
 const variablesSchema = z.object({
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }),
-  SMTP_URL: z.url(),
-  MAIL_FROM: z.string().min(1),
+  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'Expected an http:// or https:// URL' }),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Expected an smtp:// or smtps:// URL' }),
+  MAIL_FROM: z.string().includes('@'),
 });
 
 export function createAccountServices(environment: NodeJS.ProcessEnv): AccountServices {

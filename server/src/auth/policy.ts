@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { parseEnvironment } from '../configuration.ts';
+import { listVariableSchema, parseEnvironment } from '../configuration.ts';
 import { ApiError } from '../http/api-error.ts';
-import { listVariableSchema } from '../list-variable.ts';
 
 export interface AuthPolicy {
   /** Empty if any email may sign up. */

@@ -29,6 +29,15 @@ it('names a missing GOOGLE_CLIENT_SECRET', () => {
   expect(() => createAccountServices(environment)).toThrow('GOOGLE_CLIENT_SECRET');
 });
 
+it.each([
+  ['SMTP_URL', 'mail.example.test:587'],
+  ['MAIL_FROM', 'Cuefinch'],
+  ['APP_STORE_ROOT_CERTIFICATE_PATH', 'missing.cer'],
+  ['GOOGLE_PLAY_SERVICE_ACCOUNT_PATH', 'package.json'],
+])('names %s when it is "%s"', (name, value) => {
+  expect(() => createAccountServices({ ...REQUIRED_VARIABLES, [name]: value })).toThrow(name);
+});
+
 it('requires SIGN_UP_DOMAINS in the on-premise edition', () => {
   expect(() => createAccountServices(ON_PREMISE_VARIABLES)).toThrow('SIGN_UP_DOMAINS');
 });

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { GOOGLE_RETURN_URL } from '../../../../core/google-sign-in.ts';
-import { parseEnvironment } from '../../configuration.ts';
-import { listVariableSchema } from '../../list-variable.ts';
+import { listVariableSchema, parseEnvironment } from '../../configuration.ts';
 
 export interface GoogleSettings {
   clientId: string;

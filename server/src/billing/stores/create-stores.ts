@@ -2,8 +2,7 @@ import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 import { GOOGLE_TOKEN_URL } from '../../auth/google/settings.ts';
-import { parseEnvironment } from '../../configuration.ts';
-import { listVariableSchema } from '../../list-variable.ts';
+import { listVariableSchema, parseEnvironment } from '../../configuration.ts';
 import { createAppStore } from './app-store.ts';
 import type { GooglePlayAccess } from './google-play-client.ts';
 import { createGooglePlayStore } from './google-play.ts';
@@ -20,8 +19,20 @@ const variablesSchema = z.object({
 
 const serviceAccountSchema = z.object({ client_email: z.string(), private_key: z.string() });
 
-function readGooglePlayAccess(serviceAccountPath: string, packageName: string): GooglePlayAccess {
-  const account = serviceAccountSchema.parse(JSON.parse(readFileSync(serviceAccountPath, 'utf8')));
+function readCredentialFile<Credential>(
+  variableName: string,
+  path: string,
+  parseContent: (content: Buffer) => Credential,
+): Credential {
+  try {
+    return parseContent(readFileSync(path));
+  } catch (cause) {
+    throw new Error(`Cannot read ${variableName} (${path})`, { cause });
+  }
+}
+
+function parseGooglePlayAccess(content: Buffer, packageName: string): GooglePlayAccess {
+  const account = serviceAccountSchema.parse(JSON.parse(content.toString()));
   return {
     serviceAccountEmail: account.client_email,
     privateKey: createPrivateKey(account.private_key),
@@ -41,11 +52,19 @@ export function createStores(environment: NodeJS.ProcessEnv): Store[] {
 
   const stores: Store[] = [];
   if (certificatePath) {
-    const rootCertificate = new X509Certificate(readFileSync(certificatePath));
+    const rootCertificate = readCredentialFile(
+      'APP_STORE_ROOT_CERTIFICATE_PATH',
+      certificatePath,
+      (content) => new X509Certificate(content),
+    );
     stores.push(createAppStore({ bundleId: applicationId, rootCertificate, testUserIds }));
   }
   if (serviceAccountPath) {
-    const access = readGooglePlayAccess(serviceAccountPath, applicationId);
+    const access = readCredentialFile(
+      'GOOGLE_PLAY_SERVICE_ACCOUNT_PATH',
+      serviceAccountPath,
+      (content) => parseGooglePlayAccess(content, applicationId),
+    );
     stores.push(createGooglePlayStore(access, testUserIds));
   }
   return stores;
