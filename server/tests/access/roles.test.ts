@@ -5,6 +5,7 @@ import type { Route } from '../../src/http/route.ts';
 import { signPath } from '../../src/http/signed-urls.ts';
 import { routes } from '../../src/routes.ts';
 import { getMembershipPath } from '../members/support.ts';
+import { fillPath, formatRoute } from '../support/route-paths.ts';
 import { createMember, createUser, type TestUser } from '../support/test-client.ts';
 import { getTestMediaPath } from '../support/test-media.ts';
 import { startTestServer } from '../support/test-server.ts';
@@ -25,10 +26,6 @@ interface PreparedRequest extends Omit<RequestParts, 'params'> {
   token?: string;
 }
 
-function formatRoute({ method, path }: Route) {
-  return `${method.toUpperCase()} ${path}`;
-}
-
 /** Builds the request with the sender's bearer token or, for a file route, URL signature. */
 async function prepareRequest(
   { route, buildRequest }: ProjectRoute,
@@ -37,9 +34,7 @@ async function prepareRequest(
 ): Promise<PreparedRequest> {
   const [{ method, path, requiresSession }] = routes.filter((item) => formatRoute(item) === route);
   const { params, ...parts } = (await buildRequest?.(context)) ?? {};
-  const url = path
-    .replace('{projectId}', context.projectId)
-    .replace(/\{(\w+)\}/g, (_match, name: string) => String(params?.[name]));
+  const url = fillPath(path, { projectId: context.projectId, ...params });
   if (requiresSession) return { ...parts, method, url, token };
   const session = await authenticateRequest(server.dependencies.database, `Bearer ${token}`);
   return { ...parts, method, url: signPath(session, url) };

@@ -14,7 +14,8 @@ import type { Database } from '../../src/database/database.ts';
 import type { DraftInput, Project } from '../../src/projects/schemas.ts';
 
 const WAIT_TIMEOUT_MS = 120_000;
-const WAIT_INTERVAL_MS = 100;
+const MIN_WAIT_INTERVAL_MS = 5;
+const MAX_WAIT_INTERVAL_MS = 100;
 
 interface ServerAccess {
   url: string;
@@ -35,13 +36,13 @@ export async function waitUntil<Value>(
   isExpected: (value: Value) => boolean,
 ): Promise<Value> {
   const deadlineMs = Date.now() + WAIT_TIMEOUT_MS;
-  for (;;) {
+  for (let intervalMs = MIN_WAIT_INTERVAL_MS; ; intervalMs *= 2) {
     const value = await readValue();
     if (isExpected(value)) return value;
     if (Date.now() > deadlineMs) {
       throw new Error(`Timed out after ${WAIT_TIMEOUT_MS} ms with value ${JSON.stringify(value)}`);
     }
-    await sleep(WAIT_INTERVAL_MS);
+    await sleep(Math.min(intervalMs, MAX_WAIT_INTERVAL_MS));
   }
 }
 
