@@ -19,7 +19,10 @@ function isSilent(samples: Float32Array): boolean {
 /** In a sinusoid of any frequency, `x[n - 1] + x[n + 1]` is proportional to `x[n]`. */
 function isPureTone(samples: Float32Array): boolean {
   const centerSamples = samples.subarray(1, -1);
-  const neighborSums = centerSamples.map((_, index) => samples[index] + samples[index + 2]);
+  const neighborSums = new Float32Array(centerSamples.length);
+  for (let index = 0; index < neighborSums.length; index++) {
+    neighborSums[index] = samples[index] + samples[index + 2];
+  }
   const energy = calculateDotProduct(centerSamples, centerSamples);
   const residualEnergy =
     calculateDotProduct(neighborSums, neighborSums) -

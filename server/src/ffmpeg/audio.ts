@@ -75,7 +75,8 @@ export async function* decodeAudio(
     [
       ...['-nostdin', '-copyts', ...buildInputArguments(mediaPath)],
       ...['-filter_complex', buildFilterGraph(media), '-map', '[merged]'],
-      ...['-f', 'f32le', 'pipe:1'],
+      // By default, each packet of about 20 ms is a separate write to the pipe.
+      ...['-flush_packets', '0', '-f', 'f32le', 'pipe:1'],
     ],
     { signal },
   );

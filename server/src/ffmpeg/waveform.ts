@@ -6,7 +6,9 @@ const SAMPLES_PER_PEAK = SAMPLE_RATE / PEAKS_PER_SECOND;
 
 function computePeak(samples: Float32Array): number {
   let amplitude = 0;
-  for (const sample of samples) amplitude = Math.max(amplitude, Math.abs(sample));
+  for (let index = 0; index < samples.length; index++) {
+    amplitude = Math.max(amplitude, Math.abs(samples[index]));
+  }
   return Math.round(Math.sqrt(Math.min(1, amplitude)) * MAX_PEAK_VALUE);
 }
 
