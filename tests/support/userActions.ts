@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
-/** Waits until a button with that name is enabled, then presses the first one. */
+/** Waits until a button with that name is enabled and idle, then presses the first one. */
 export async function pressButton(name: string | RegExp) {
-  const [button] = await screen.findAllByRole('button', { name, disabled: false });
+  const [button] = await screen.findAllByRole('button', { name, disabled: false, busy: false });
   await act(async () => fireEvent.press(button));
 }
 

@@ -1,4 +1,4 @@
-import { screen, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import type { Receipt } from '../../../app/services/api/schema.ts';
 import { storeBilling } from '../../../app/services/billing/storeBilling.ts';
@@ -103,8 +103,7 @@ describe('Account settings', () => {
     const user = await renderSettings();
     await pressButton('Sign out Premiere Pro');
     await pressButton('Yes, sign out');
-    await waitForElementToBeRemoved(() => screen.queryByText('Sign out Premiere Pro?'));
-    expect(await user.api.get('/me/sessions')).toHaveLength(1);
+    await waitFor(async () => expect(await user.api.get('/me/sessions')).toHaveLength(1));
   });
 
   it('keeps the account when its deletion is confirmed with an incorrect password', async () => {
