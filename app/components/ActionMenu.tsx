@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useEffect, useState, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { BackHandler, Dimensions, Keyboard, Platform, type NativeTouchEvent } from 'react-native';
 import { Menu } from 'react-native-paper';
 import { ICON_SIZE, RADIUS } from '../constants/layout.ts';
 import { createThemedStyles, useColors } from '../hooks/useTheme.ts';
@@ -21,10 +21,21 @@ interface ActionMenuProps {
   actions: readonly (MenuAction | false)[];
 }
 
+interface Anchor {
+  x: number;
+  y: number;
+}
+
+/** A press from TalkBack or from a keyboard has no position. */
+function getAnchor({ pageX, pageY }: Partial<NativeTouchEvent>): Anchor {
+  const { width, height } = Dimensions.get('window');
+  return { x: pageX ?? width, y: pageY ?? height / 2 };
+}
+
 /** A three-dot button. The menu is mounted only while it is open, which keeps list rows cheap. */
 export function ActionMenu({ label, actions }: ActionMenuProps): ReactNode {
   const colors = useColors();
-  const [anchor, setAnchor] = useState<{ x: number; y: number } | null>(null);
+  const [anchor, setAnchor] = useState<Anchor | null>(null);
   const styles = useStyles();
 
   // Paper's Menu closes on Android's back button, but lets the screen go back as well.
@@ -46,7 +57,7 @@ export function ActionMenu({ label, actions }: ActionMenuProps): ReactNode {
         label={label}
         onPress={({ nativeEvent }) => {
           Keyboard.dismiss();
-          setAnchor({ x: nativeEvent.pageX, y: nativeEvent.pageY });
+          setAnchor(getAnchor(nativeEvent));
         }}
         style={styles.button}
       >

@@ -127,6 +127,14 @@ describe('search', () => {
 });
 
 describe("a project's actions", () => {
+  it('opens the menu for a screen reader, whose press has no position', async () => {
+    await openListWithTwoProjects();
+
+    fireEvent.press(screen.getByLabelText('More actions for Drone pass'), { nativeEvent: {} });
+
+    expect(await screen.findByRole('menuitem', { name: 'Rename' })).toBeOnTheScreen();
+  });
+
   it('renames it', async () => {
     await openListWithTwoProjects();
     await chooseMenuItem('More actions for Drone pass', 'Rename');
