@@ -79,7 +79,8 @@ export function createApiClient(clientOptions: ApiClientOptions): ApiClient {
     options: RequestOptions<Record<string, string>, object, unknown> = {},
   ): Promise<unknown> {
     const { params = {}, query, body, signal, timeoutMs = REQUEST_TIMEOUT_MS } = options;
-    const deadlineMs = Date.now() + timeoutMs;
+    let hasTimedOut = false;
+    const timer = setTimeout(() => (hasTimedOut = true), timeoutMs);
     try {
       const { status, data } = await client.request({
         method,
@@ -96,9 +97,11 @@ export function createApiClient(clientOptions: ApiClientOptions): ApiClient {
       return data;
     } catch (error) {
       if (!(error instanceof AxiosError) || isCancel(error)) throw error;
-      const apiError = convertToApiError(error, Date.now() >= deadlineMs);
+      const apiError = convertToApiError(error, hasTimedOut);
       if (apiError.code === 'unauthenticated') onUnauthenticated?.();
       throw apiError;
+    } finally {
+      clearTimeout(timer);
     }
   }
 
