@@ -2,6 +2,15 @@ import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
 
+const MISSING_HERMES_INTL_NAMES = [
+  'DisplayNames',
+  'ListFormat',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+];
+for (const name of MISSING_HERMES_INTL_NAMES) Reflect.deleteProperty(Intl, name);
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
