@@ -2,7 +2,12 @@ import { stat } from 'node:fs/promises';
 import { InvalidInputError } from '../../../core/errors.ts';
 import { convertMillisecondsToFrame } from '../../../core/frames.ts';
 import type { FrameRate, Timebase } from '../../../core/model.ts';
-import { HOURS_PER_DAY, parseTimecode, supportsDropFrame } from '../../../core/timecode.ts';
+import {
+  getNominalFrameRate,
+  HOURS_PER_DAY,
+  parseTimecode,
+  supportsDropFrame,
+} from '../../../core/timecode.ts';
 import type { MediaHeaders, StreamHeader } from './probe-headers.ts';
 import type { PacketSummary } from './probe-packets.ts';
 import { readProbeReport } from './probe-report.ts';
@@ -92,7 +97,7 @@ function isTruncated(
 
 function getTimeReferenceSec({ format }: MediaHeaders, sampleRate: number): number | null {
   const sampleCount = Number(format.tags.time_reference);
-  return sampleCount > 0 ? (sampleCount / sampleRate) % SECONDS_PER_DAY : null;
+  return sampleCount > 0 ? sampleCount / sampleRate : null;
 }
 
 function describeMedia(
@@ -147,7 +152,8 @@ export function getMediaTimebase(media: MediaInfo, fallbackFrameRate: FrameRate)
   const frameRate = media.video?.frameRate ?? fallbackFrameRate;
   if (media.startTimecode === null) {
     const startMs = (media.timeReferenceSec ?? 0) * 1000;
-    const startTimecodeFrame = convertMillisecondsToFrame(startMs, frameRate);
+    const framesPerDay = getNominalFrameRate(frameRate) * SECONDS_PER_DAY;
+    const startTimecodeFrame = convertMillisecondsToFrame(startMs, frameRate) % framesPerDay;
     return { frameRate, isDropFrame: false, startTimecodeFrame };
   }
 
