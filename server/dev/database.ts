@@ -14,7 +14,7 @@ function getQuotedDatabaseName(databaseUrl: string): string {
   return pg.escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
 }
 
-async function runMaintenanceStatement(databaseUrl: string, sql: string): Promise<void> {
+export async function runMaintenanceStatement(databaseUrl: string, sql: string): Promise<void> {
   const client = new pg.Client(replaceDatabaseName(databaseUrl, 'postgres'));
   try {
     await client.connect();

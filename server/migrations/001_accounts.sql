@@ -1,3 +1,8 @@
+-- Length limits and search need UTF-8.
+DO $$ BEGIN
+  ASSERT current_setting('server_encoding') = 'UTF8', 'The database encoding must be UTF8';
+END $$;
+
 CREATE TABLE plans (
   id text PRIMARY KEY,
   name text NOT NULL,

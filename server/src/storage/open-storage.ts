@@ -17,10 +17,7 @@ async function createStorage(environment: NodeJS.ProcessEnv): Promise<Storage> {
   if (Boolean(STORAGE_DIRECTORY) === Boolean(S3_BUCKET)) {
     throw new Error('Invalid configuration: set exactly one of STORAGE_DIRECTORY and S3_BUCKET');
   }
-  if (STORAGE_DIRECTORY) {
-    await mkdir(STORAGE_DIRECTORY, { recursive: true });
-    return createDirectoryStorage(STORAGE_DIRECTORY);
-  }
+  if (STORAGE_DIRECTORY) return createDirectoryStorage(STORAGE_DIRECTORY);
 
   const variables = parseEnvironment(s3VariablesSchema, environment);
   // The S3 SDK is large, so only servers that use it load it.
@@ -38,6 +35,9 @@ async function createStorage(environment: NodeJS.ProcessEnv): Promise<Storage> {
 export async function openStorage(environment: NodeJS.ProcessEnv): Promise<Storage> {
   const storage = await createStorage(environment);
   try {
+    if (environment.STORAGE_DIRECTORY) {
+      await mkdir(environment.STORAGE_DIRECTORY, { recursive: true });
+    }
     await storage.checkAccess();
   } catch (cause) {
     const variableName = environment.S3_BUCKET ? 'S3_BUCKET' : 'STORAGE_DIRECTORY';
