@@ -8,15 +8,17 @@ export const SAMPLE_RATE = 16_000;
 const FORMAT_CHANGE_MESSAGE =
   'The sound in this file changes format partway, such as from mono to stereo. Export it again as one continuous file.';
 const MAX_EXCESS_DURATION_SEC = 0.1;
+/** With gains of exactly 1, `pan` remixes one layout into another and drops an LFE channel. */
+const CHANNEL_GAIN = 0.999999;
 
-/**
- * `amerge` requires each input to have a layout. This assigns one and changes no sample, whereas
- * `pan` remixes a stream that has another layout, and drops the channel that it labels LFE.
- */
+/** Keeps every channel and assigns a layout, which `amerge` requires of each input. */
 function buildLayoutFilter({ channelCount }: AudioStreamInfo): string {
-  const channelIndexes = Array.from({ length: channelCount }, (_, index) => index);
   const channelMask = 2n ** BigInt(channelCount) - 1n;
-  return `channelmap=${channelIndexes.join('|')}:0x${channelMask.toString(16)}`;
+  const channelMap = Array.from(
+    { length: channelCount },
+    (_, index) => `c${index}=${CHANNEL_GAIN}*c${index}`,
+  );
+  return `pan=0x${channelMask.toString(16)}|${channelMap.join('|')}`;
 }
 
 /**

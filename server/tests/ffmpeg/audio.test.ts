@@ -97,10 +97,13 @@ describe('decodeAudio', () => {
     expect(samples[8000]).toBeCloseTo(0.5, 2);
   });
 
-  it('rejects audio that changes from mono to stereo', async () => {
-    const mediaPath = await createMedia('mono.aac', generateNoise(2));
-    const stereoPath = await createMedia('stereo.aac', generateNoise(2), ['-ac', '2']);
-    await appendFile(mediaPath, await readFile(stereoPath));
+  it.each([
+    ['1', '2'],
+    ['2', '1'],
+  ])('rejects audio that changes from %s to %s channels', async (firstCount, secondCount) => {
+    const mediaPath = await createMedia('first.aac', generateNoise(2), ['-ac', firstCount]);
+    const secondPath = await createMedia('second.aac', generateNoise(2), ['-ac', secondCount]);
+    await appendFile(mediaPath, await readFile(secondPath));
 
     await expect(decodeSamples(mediaPath)).rejects.toThrow('changes format partway');
   });
