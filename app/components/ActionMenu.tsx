@@ -29,7 +29,7 @@ interface Anchor {
 /** A press from TalkBack or from a keyboard has no position. */
 function getAnchor({ pageX, pageY }: Partial<NativeTouchEvent>): Anchor {
   const { width, height } = Dimensions.get('window');
-  return { x: pageX ?? width, y: pageY ?? height / 2 };
+  return { x: pageX || width, y: pageY || height / 2 };
 }
 
 /** A three-dot button. The menu is mounted only while it is open, which keeps list rows cheap. */

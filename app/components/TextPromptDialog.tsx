@@ -31,7 +31,9 @@ export function TextPromptDialog({
   children,
 }: TextPromptDialogProps): ReactNode {
   const { t } = useTranslation();
-  const [text, setText] = useState(initialText);
+  // A poll can change `initialText`, and a new `defaultValue` would replace the typed text.
+  const [defaultText] = useState(initialText);
+  const [text, setText] = useState(defaultText);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const parsed = schema.safeParse(text);
   const submission = useMutation({
@@ -50,7 +52,7 @@ export function TextPromptDialog({
     <AppDialog
       title={title}
       // A stray tap outside the dialog must not discard typed text.
-      onDismiss={text === initialText ? onClose : undefined}
+      onDismiss={text === defaultText ? onClose : undefined}
       actions={[
         { label: t('common.cancel'), onPress: onClose },
         {
@@ -64,7 +66,7 @@ export function TextPromptDialog({
         autoFocus
         {...field}
         // A portal renders one commit late. With `value`, each key would first restore the old text.
-        defaultValue={initialText}
+        defaultValue={defaultText}
         onChangeText={(nextText) => {
           setText(nextText);
           field.onChangeText?.(nextText);

@@ -33,5 +33,9 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
     pointerEvents: 'box-none',
   },
-  toast: { borderRadius: RADIUS.card, boxShadow: `0 4px 16px ${colors.shadow}` },
+  toast: {
+    minHeight: MIN_TOUCH_SIZE,
+    borderRadius: RADIUS.card,
+    boxShadow: `0 4px 16px ${colors.shadow}`,
+  },
 }));
