@@ -1,9 +1,15 @@
 import { InvalidInputError } from '../../../core/errors.ts';
 import { findNearestStandardFrameRate, getFramesPerSecond } from '../../../core/frames.ts';
+import { MAX_FRAMES_PER_SECOND } from '../../../core/limits.ts';
 import type { FrameRate } from '../../../core/model.ts';
 
 const STANDARD_RATE_TOLERANCE_FPS = 0.01;
 const MAX_PARSED_FRAMES_PER_SECOND = 1000;
+
+/** Media at any other rate, such as a high-speed camera's, takes its package's rate. */
+export function isProjectFrameRate(framesPerSecond: number): boolean {
+  return framesPerSecond >= 1 && framesPerSecond <= MAX_FRAMES_PER_SECOND;
+}
 
 /** Returns the standard rate that `framesPerSecond` approximates, or else its own fraction. */
 export function toFrameRate(framesPerSecond: number): FrameRate {

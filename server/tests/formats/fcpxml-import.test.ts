@@ -78,6 +78,16 @@ describe('FCPXML clips', () => {
     expect(readRanges(xml)).toEqual({ Recorder: ['48-72'] });
   });
 
+  it.each(['1/960s', '2s'])("counts frames of %s at the project's rate", (frameDuration) => {
+    const xml = createFcpxml(
+      createProject('<asset-clip ref="shot" name="Shot" duration="2s"/>'),
+      `<format id="unusual" frameDuration="${frameDuration}"/>
+      <asset id="shot" src="shot.mov" format="unusual" hasAudio="1"/>`,
+    );
+
+    expect(readRanges(xml)).toEqual({ Shot: ['0-50'] });
+  });
+
   it('clamps a cut to the media', () => {
     const xml = createFcpxml('<asset-clip ref="camera" start="99s" duration="5s"/>');
 

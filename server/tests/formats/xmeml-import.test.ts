@@ -59,6 +59,12 @@ describe('xmeml import', () => {
     expect(readRanges(xml)).toEqual({ Take: ['10-20'] });
   });
 
+  it("counts a 960 fps file's frames at the sequence's rate", () => {
+    const file = createFile('<rate><timebase>960</timebase></rate>');
+
+    expect(readRanges(createXmeml(createClipItem(0, 10, 20, file)))).toEqual({ Take: ['10-20'] });
+  });
+
   it('reads a drop-frame start timecode that has no frame count', () => {
     const file = createFile(`${RATE_29_97}<timecode><string>01;00;00;00</string></timecode>`);
 

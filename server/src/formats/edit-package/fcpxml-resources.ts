@@ -3,7 +3,7 @@ import { InvalidInputError } from '../../../../core/errors.ts';
 import { convertSecondsToFrame, DEFAULT_FRAME_RATE } from '../../../../core/frames.ts';
 import type { FrameRate } from '../../../../core/model.ts';
 import { supportsDropFrame } from '../../../../core/timecode.ts';
-import { toFrameRate } from '../frame-rate.ts';
+import { isProjectFrameRate, toFrameRate } from '../frame-rate.ts';
 import { quoteExcerpt } from '../input-file.ts';
 import { findChild, findChildren, findDescendants, getChildElements } from '../xml/query-xml.ts';
 import { readTime } from './fcpxml-timing.ts';
@@ -57,13 +57,11 @@ export class FcpxmlResources {
     return resource;
   }
 
-  /** Returns the rate of `element@format`. Sound files and stills have none. */
+  /** Returns the rate of `element@format`, if a project can have it. Sound files and stills have none. */
   findFrameRate(element: XmlElement): FrameRate | undefined {
-    const frameDurationSec = readTime(
-      this.resourceById.get(element.attributes.format),
-      'frameDuration',
-    );
-    return frameDurationSec ? toFrameRate(1 / frameDurationSec) : undefined;
+    const format = this.resourceById.get(element.attributes.format);
+    const framesPerSecond = 1 / (readTime(format, 'frameDuration') ?? Infinity);
+    return isProjectFrameRate(framesPerSecond) ? toFrameRate(framesPerSecond) : undefined;
   }
 
   /** Returns `asset` with the name and timecode format of `clip`, or null if it has no sound. */

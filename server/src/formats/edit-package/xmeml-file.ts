@@ -1,7 +1,12 @@
 import { XmlElement } from '@rgrove/parse-xml';
-import { convertFrameToSeconds, convertSecondsToFrame } from '../../../../core/frames.ts';
+import {
+  convertFrameToSeconds,
+  convertSecondsToFrame,
+  getFramesPerSecond,
+} from '../../../../core/frames.ts';
 import type { FrameRate, Timebase } from '../../../../core/model.ts';
 import { parseTimecode, supportsDropFrame } from '../../../../core/timecode.ts';
+import { isProjectFrameRate } from '../frame-rate.ts';
 import { findChild, findChildren, findText } from '../xml/query-xml.ts';
 import { getKnownCharacteristics } from './media-characteristics.ts';
 import { getFileName } from './media-url.ts';
@@ -51,6 +56,7 @@ export function readMediaSource(
   const fileName = getFileName(mediaUrl);
   const fileRate = readFrameRate(file) ?? readFrameRate(clip) ?? packageFrameRate;
   const isSoundOnly = findChild(file, 'media') && !findChild(file, 'media', 'video');
+  const keepsFileRate = !isSoundOnly && isProjectFrameRate(getFramesPerSecond(fileRate));
   const picture = findChild(file, 'media', 'video', 'samplecharacteristics');
   return {
     clip: {
@@ -65,7 +71,7 @@ export function readMediaSource(
         height: Number(findText(picture, 'height')),
         audioChannelCount: countAudioChannels(file),
       }),
-      timebase: readTimebase(file, isSoundOnly ? packageFrameRate : fileRate),
+      timebase: readTimebase(file, keepsFileRate ? fileRate : packageFrameRate),
     },
     originSec: 0,
     durationSec: readSeconds(file, 'duration', fileRate) || null,
