@@ -7,6 +7,7 @@ import { useAccountScope } from './useScopes.ts';
 export interface HistoryFilter extends Partial<FrameRange> {
   collection?: HistoryEntry['collection'];
   language?: string;
+  isRejected?: 'true';
 }
 
 const PAGE_SIZE = 50;

@@ -40,6 +40,8 @@ CREATE TABLE history_entries (
   text text NOT NULL,
   value json NOT NULL,
   is_rejected boolean NOT NULL,
+  -- Generated cue text that was generated again. It repeats a paragraph's entry, and is not listed.
+  is_derived boolean NOT NULL,
   saved_by uuid REFERENCES users ON DELETE SET NULL,
   saved_at timestamptz(3)
 );

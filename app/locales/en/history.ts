@@ -13,7 +13,13 @@ export const history = {
   restore: 'Restore',
   restored: 'Text restored',
   showOlder: 'Show older text',
-  filters: { all: 'All', segments: 'Paragraphs', cues: 'Subtitles', notes: 'Notes' },
+  filters: {
+    all: 'All',
+    rejected: 'Not applied',
+    segments: 'Paragraphs',
+    cues: 'Subtitles',
+    notes: 'Notes',
+  },
   kinds: {
     segments: 'Paragraph',
     cues: 'Subtitle',

@@ -30,8 +30,7 @@ export function HistoryList({ filter, header }: HistoryListProps): ReactNode {
 
   return (
     <FlashList
-      // An unlabelled bookmark or select has no text to recover.
-      data={query.data?.filter((entry) => entry.text !== '')}
+      data={query.data}
       keyExtractor={({ id }) => String(id)}
       renderItem={({ item }) => <HistoryCard entry={item} onRestored={query.refetch} />}
       maintainVisibleContentPosition={{ disabled: true }}

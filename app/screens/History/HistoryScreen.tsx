@@ -9,20 +9,27 @@ import { LanguageText } from '../../components/LanguageText.tsx';
 import { OpenProjectGate } from '../../components/OpenProjectGate.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { SPACING } from '../../constants/layout.ts';
+import type { HistoryFilter } from '../../hooks/useHistoryEntries.ts';
 import { useRows } from '../../hooks/useOpenProject.ts';
 import { createThemedStyles } from '../../hooks/useTheme.ts';
 import type { MainScreenProps } from '../../navigation/routeParams.ts';
 import { HistoryList } from './HistoryList.tsx';
 
-const FILTER_NAMES = ['all', 'segments', 'cues', 'notes'] as const;
+const FILTER_NAMES = ['all', 'rejected', 'segments', 'cues', 'notes'] as const;
+type FilterName = (typeof FILTER_NAMES)[number];
+
+function createFilter(name: FilterName): HistoryFilter {
+  if (name === 'all') return {};
+  return name === 'rejected' ? { isRejected: 'true' } : { collection: name };
+}
 
 function ProjectHistory(): ReactNode {
   const { t } = useTranslation();
-  const [filterName, setFilterName] = useState<(typeof FILTER_NAMES)[number]>('all');
+  const [filterName, setFilterName] = useState<FilterName>('all');
   return (
     <Screen title={t('history.projectTitle')}>
       <HistoryList
-        filter={filterName === 'all' ? {} : { collection: filterName }}
+        filter={createFilter(filterName)}
         header={
           <ChipGroup
             options={FILTER_NAMES.map((value) => ({ value, label: t(`history.filters.${value}`) }))}

@@ -27,11 +27,15 @@ export function listTimedRows<Row>(
   selectSql: string,
   { projectId, languages, ranges }: TimedRowFilter,
 ): Promise<Row[]> {
-  // The comparisons with the outer bounds discard most rows before a range is built for them.
+  // OFFSET 0 keeps one index scan for each language; with stale statistics, `language = ANY($2)`
+  // scans all. The comparisons with the outer bounds discard most rows before a range is built.
   return database.query(
-    `${selectSql} WHERE project_id = $1 AND language = ANY($2) AND ($3::int8multirange IS NULL OR (
-       end_frame > lower($3) AND start_frame < upper($3) AND ${ROW_RANGE} && $3))
-     ORDER BY start_frame, end_frame, id`,
+    `SELECT timed_rows.* FROM unnest($2::text[]) AS listed_language, LATERAL (
+       ${selectSql} WHERE project_id = $1 AND language = listed_language
+       AND ($3::int8multirange IS NULL OR (
+         end_frame > lower($3) AND start_frame < upper($3) AND ${ROW_RANGE} && $3))
+       OFFSET 0
+     ) AS timed_rows ORDER BY start_frame, end_frame, id`,
     [projectId, languages, ranges && `{${ranges.map(formatRange).join(',')}}`],
   );
 }

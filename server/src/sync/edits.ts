@@ -58,6 +58,7 @@ async function recordRejectedEdit<Name extends EditableCollectionName>(
       collection,
       value,
       isRejected: true,
+      isDerived: false,
       savedBy: userId,
       savedAt: edit.savedAt,
     };

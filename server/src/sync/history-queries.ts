@@ -7,6 +7,7 @@ export interface NewHistoryEntry extends RowSummary {
   collection: CollectionName;
   value: { id: string };
   isRejected: boolean;
+  isDerived: boolean;
   savedBy: string | null;
   savedAt: string | null;
 }
@@ -19,10 +20,11 @@ export async function insertHistoryEntries(
   if (entries.length === 0) return;
   await transaction.queryPrepared(
     `INSERT INTO history_entries (project_id, row_id, collection, language, start_frame, end_frame,
-                                  text, value, is_rejected, saved_by, saved_at)
+                                  text, value, is_rejected, is_derived, saved_by, saved_at)
      SELECT $1, value->>'id', * FROM json_to_recordset($2) AS entries (
        collection text, language text, "startFrame" integer, "endFrame" integer,
-       text text, value json, "isRejected" boolean, "savedBy" uuid, "savedAt" timestamptz)`,
+       text text, value json, "isRejected" boolean, "isDerived" boolean,
+       "savedBy" uuid, "savedAt" timestamptz)`,
     [projectId, JSON.stringify(entries)],
   );
 }
@@ -42,24 +44,25 @@ export async function findLastRecordedRows<Name extends CollectionName>(
   return entries.map(({ value }) => value);
 }
 
-/** Returns the most recently recorded entries first. */
+/** Returns the entries that have text to recover, the most recently recorded first. */
 export function listHistoryEntries(
   database: Queryable,
   projectId: string,
-  { collection, language, startFrame, endFrame, beforeId, limit }: HistoryQuery,
+  { collection, language, startFrame, endFrame, isRejected, beforeId, limit }: HistoryQuery,
 ): Promise<HistoryEntry[]> {
   return database.query(
     `SELECT history_entries.id, collection, row_id, language, start_frame, end_frame, text,
             CASE WHEN collection = 'segments' THEN value END AS segment,
             is_rejected, users.display_name AS author_name, saved_at
      FROM history_entries LEFT JOIN users ON users.id = saved_by
-     WHERE project_id = $1
+     WHERE project_id = $1 AND NOT is_derived AND text <> ''
        AND ($2::text IS NULL OR collection = $2)
        AND ($3::text IS NULL OR language = $3)
        AND ($4::integer IS NULL OR end_frame > $4)
        AND ($5::integer IS NULL OR start_frame < $5)
-       AND ($6::bigint IS NULL OR history_entries.id < $6)
-     ORDER BY history_entries.id DESC LIMIT $7`,
-    [projectId, collection, language, startFrame, endFrame, beforeId, limit],
+       AND ($6::boolean IS NULL OR is_rejected = $6)
+       AND ($7::bigint IS NULL OR history_entries.id < $7)
+     ORDER BY history_entries.id DESC LIMIT $8`,
+    [projectId, collection, language, startFrame, endFrame, isRejected, beforeId, limit],
   );
 }

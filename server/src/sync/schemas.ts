@@ -72,6 +72,7 @@ export const historyQuerySchema = z.object({
   language: languageSchema.optional(),
   startFrame: frameParameterSchema.optional(),
   endFrame: frameParameterSchema.optional(),
+  isRejected: z.enum(['true', 'false']).optional(),
   beforeId: naturalNumberParameterSchema.optional(),
   limit: naturalNumberParameterSchema.max(MAX_HISTORY_PAGE_SIZE).default(50),
 });

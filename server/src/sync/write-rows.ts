@@ -58,14 +58,16 @@ export async function loadStoredRows<Name extends CollectionName>(
 
 function listReplacedTexts<Name extends CollectionName>(
   { collection, rowById, stateById }: StoredRows<Name>,
-  { changes }: WrittenEdit<Name>,
+  { kind, changes }: WrittenEdit<Name>,
 ): NewHistoryEntry[] {
   return changes.flatMap(({ id, fields }) => {
     const value = rowById.get(id);
     if (!value || getChangedAspect(fields) !== 'text') return [];
     const summary = ROW_STORES[collection].summarizeRow?.(value);
+    if (!summary) return [];
     const { textSavedBy: savedBy = null, textSavedAt: savedAt = null } = stateById.get(id) ?? {};
-    return summary ? { ...summary, collection, value, isRejected: false, savedBy, savedAt } : [];
+    const isDerived = collection === 'cues' && kind === 'automatic' && savedAt === null;
+    return { ...summary, collection, value, isRejected: false, isDerived, savedBy, savedAt };
   });
 }
 

@@ -61,8 +61,8 @@ async function getFirstWord() {
   return (await listSegments())[0].words[0].text;
 }
 
-async function listFirstWordsInHistory() {
-  const response = await owner.api.get(`${projectPath}/history?collection=segments`);
+async function listFirstWordsInHistory(filter: object = {}) {
+  const response = await owner.api.get(`${projectPath}/history`).query(filter);
   return response.body.entries.map((entry: HistoryEntry) => entry.text.split(' ')[0]);
 }
 
@@ -79,6 +79,11 @@ describe('a correction', () => {
   it("keeps the recogniser's text in the history", async () => {
     await sendEdit(owner, buildCorrection('Attend'));
     expect(await listFirstWordsInHistory()).toEqual(['Listen']);
+  });
+
+  it('lists no history entry for the cue that follows it', async () => {
+    await sendEdit(owner, buildCorrection('Attend'));
+    expect(await listFirstWordsInHistory({ collection: 'cues' })).toEqual([]);
   });
 
   it('has no further effect when it is replayed', async () => {
@@ -137,6 +142,12 @@ describe.each([
       { otherUserName: 'Maya', isOwnSaveKept: true },
     ]);
   });
+});
+
+it('filters the history by rejection', async () => {
+  await sendEdit(editor, buildCorrection('Later', LATER));
+  await sendEdit(owner, buildCorrection('Earlier', EARLIER));
+  expect(await listFirstWordsInHistory({ isRejected: true })).toEqual(['Earlier']);
 });
 
 it('does not let a save time in the future win later conflicts', async () => {
