@@ -3,7 +3,7 @@ import { FIFTY_CHARACTER_LINE } from '../tests/support/sampleTexts.ts';
 import { captureDownload } from './support/exportFlow.ts';
 import { expect, test } from './support/fixtures.ts';
 import { getCueInput, getWaveformCenter, openSubtitleEditor } from './support/subtitleActions.ts';
-import { getButton } from './support/transcriptActions.ts';
+import { getButton, getWord } from './support/transcriptActions.ts';
 
 let page: Page;
 
@@ -97,4 +97,14 @@ test('a wide pinch zooms in to the maximum', async () => {
   await sendTouches('touchEnd', []);
 
   await expect(getButton(page, 'Zoom out')).toBeVisible();
+});
+
+test('opens with the cue at the playhead in view on a small phone', async () => {
+  await getButton(page, 'Back').click();
+  await getWord(page, 'Every').click();
+  await page.setViewportSize({ width: 360, height: 640 });
+
+  await getButton(page, 'Subtitles').click();
+
+  await expect(page.getByRole('group', { name: 'Subtitle 4' })).toBeInViewport({ ratio: 1 });
 });

@@ -1,9 +1,7 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { useMotify } from 'moti/author';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type ViewStyle } from 'react-native';
-import Animated from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/layout.ts';
 import { usePendingEditCount } from '../hooks/useProjectEditing.ts';
 import { useColors } from '../hooks/useTheme.ts';
@@ -15,22 +13,19 @@ const APPEARANCE_DELAY_MS = 800;
 function PendingEditCount({ count }: { count: number }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const entrance = useMotify<ViewStyle>({
-    from: { opacity: 0 },
-    animate: { opacity: 1 },
-    delay: APPEARANCE_DELAY_MS,
-  });
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), APPEARANCE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!isVisible) return null;
   return (
-    <Animated.View
-      accessible
-      aria-label={t('sync.unsyncedEdits', { count })}
-      style={[styles.indicator, entrance.style]}
-    >
+    <View accessible aria-label={t('sync.unsyncedEdits', { count })} style={styles.indicator}>
       <CloudUpload size={16} color={colors.secondaryText} />
       <AppText variant="captionStrong" color="secondaryText">
         {count}
       </AppText>
-    </Animated.View>
+    </View>
   );
 }
 

@@ -9,8 +9,12 @@ import { useProject } from './useOpenProject.ts';
 export function usePlayback(initialFrame = 0): Playback {
   const { timebase, durationSec } = useProject();
   const { frameRate } = timebase;
-  const [playback] = useState(
-    () => new Playback(frameRate, countFrames(durationSec, frameRate), initialFrame),
+  const frameCount = countFrames(durationSec, frameRate);
+  const [playback] = useState(() => new Playback(frameRate, frameCount, initialFrame));
+  // The server's measurement replaces the importer's estimate while a project is being transcribed.
+  useEffect(
+    () => playback.setMediaTiming(frameRate, frameCount),
+    [playback, frameRate, frameCount],
   );
   const navigation = useNavigation();
   useEffect(() => navigation.addListener('blur', () => playback.pause()), [navigation, playback]);

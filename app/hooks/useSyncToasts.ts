@@ -1,25 +1,46 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useEffect } from 'react';
+import { getChangedAspect } from '../../core/sync/versions.ts';
 import { showToast } from '../components/toasts.ts';
 import { getErrorMessage } from '../locales/errorMessages.ts';
+import type { ApiError } from '../services/api/ApiError.ts';
+import type { PendingEdit } from '../services/sync/EditQueue.ts';
 import type { SyncEvent } from '../services/sync/syncDependencies.ts';
 import { useAccountScope, useAppScope } from './useScopes.ts';
 
-function showSyncToast(event: SyncEvent, openHistory: () => void): void {
-  if (event.kind === 'projectRemoved') {
-    showToast('info', t('sync.projectRemoved', { title: event.projectTitle }));
-  } else if (event.kind === 'storageFailed') {
-    showToast('error', t('transcript.storageFailed'));
-  } else if (event.kind === 'conflict') {
-    const { isOwnSaveKept, otherUserName: name } = event.notice;
-    const description = t(isOwnSaveKept ? 'sync.ownSaveKept' : 'sync.ownSaveReplaced', { name });
-    showToast('warning', t('sync.laterSaveWins'), { description, onPress: openHistory });
-  } else {
-    const { error } = event;
-    const title = t(error.code === 'later_save_wins' ? 'sync.laterSaveWins' : 'sync.editRejected');
-    const onPress = error.status === 409 ? openHistory : undefined;
-    showToast('warning', title, { description: getErrorMessage(error), onPress });
+type OpenHistory = (segmentId?: string) => void;
+
+function getRejectionTitle({ collection, changes }: PendingEdit, error: ApiError): string {
+  if (error.code === 'later_save_wins') return t('sync.laterSaveWins');
+  if (collection !== 'segments' && collection !== 'cues') return t('sync.editRejected');
+  return t(`sync.${collection}Rejected`, { count: changes.length });
+}
+
+function showRejectionToast(edit: PendingEdit, error: ApiError, openHistory: OpenHistory): void {
+  const title = getRejectionTitle(edit, error);
+  const description = getErrorMessage(error);
+  const hasText = edit.changes.some(({ fields }) => fields && getChangedAspect(fields) === 'text');
+  if (error.status !== 409) showToast('warning', title, { description });
+  else if (hasText) showToast('warning', title, { description, onPress: () => openHistory() });
+  else showToast('warning', title, { description: t('sync.repeatEdit') });
+}
+
+function showSyncToast(event: SyncEvent, openHistory: OpenHistory): void {
+  switch (event.kind) {
+    case 'projectRemoved':
+      return showToast('info', t('sync.projectRemoved', { title: event.projectTitle }));
+    case 'storageFailed':
+      return showToast('error', t('sync.storageFailed'));
+    case 'editRejected':
+      return showRejectionToast(event.edit, event.error, openHistory);
+    case 'conflict': {
+      const { collection, rowId, isOwnSaveKept, otherUserName: name } = event.notice;
+      return showToast('warning', t('sync.laterSaveWins'), {
+        description: t(isOwnSaveKept ? 'sync.ownSaveKept' : 'sync.ownSaveReplaced', { name }),
+        onPress: () => openHistory(collection === 'segments' ? rowId : undefined),
+      });
+    }
   }
 }
 
@@ -32,7 +53,9 @@ export function useSyncToasts(): void {
     () =>
       syncManager.addListener((event) => {
         if (event.kind === 'storageFailed') crashReporter.recordError(event.error);
-        showSyncToast(event, () => navigation.navigate('History', { projectId: event.projectId }));
+        showSyncToast(event, (segmentId) =>
+          navigation.navigate('History', { projectId: event.projectId, segmentId }),
+        );
       }),
     [syncManager, crashReporter, navigation],
   );

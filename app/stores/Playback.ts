@@ -28,8 +28,8 @@ export class Playback {
   private pendingSeek: { timeSec: number; deadlineMs: number } | null = null;
 
   constructor(
-    private readonly frameRate: FrameRate,
-    readonly frameCount: number,
+    private frameRate: FrameRate,
+    public frameCount: number,
     initialFrame: number,
   ) {
     this.store = createStore<PlaybackState>(() => ({
@@ -66,6 +66,11 @@ export class Playback {
       subscriptions.forEach((subscription) => subscription.remove());
       this.releasePlayer('loading');
     };
+  }
+
+  setMediaTiming(frameRate: FrameRate, frameCount: number): void {
+    this.frameRate = frameRate;
+    this.frameCount = frameCount;
   }
 
   getFrame(): number {

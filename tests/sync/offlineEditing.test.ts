@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { splitCue } from '../../core/cues/editing.ts';
 import { joinSegments } from '../../core/transcript/paragraphs.ts';
 import { reassignSegment, renameSpeaker } from '../../core/transcript/speakers.ts';
@@ -83,6 +84,15 @@ it('does not show an edit that the device could not store', async () => {
   jest.spyOn(owner.storage, 'multiSet').mockRejectedValueOnce(new Error('Disk full'));
   await Promise.allSettled([owner.correctFirstWord('Attend')]);
   expect(owner.firstWord).toBe('Listen');
+});
+
+it('sends an edit that is saved during a synchronisation without waiting for the next', async () => {
+  await owner.correctFirstWord('Attend');
+  const synchronization = owner.synchronize();
+  await setImmediate();
+  await owner.correctFirstWord('Hark');
+  await synchronization;
+  expect(await fetchFirstWord(owner)).toBe('Hark');
 });
 
 it('reports once that the cache cannot be written', async () => {

@@ -1,14 +1,14 @@
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout.ts';
 import { useIsOnline } from '../../hooks/useConnectivity.ts';
 import { useMediaSource } from '../../hooks/useMediaSource.ts';
 import { useCanPerform, useProject } from '../../hooks/useOpenProject.ts';
 import { usePlaybackState } from '../../hooks/usePlayback.ts';
 import { useProxyRetry } from '../../hooks/useProxyRetry.ts';
-import { createThemedStyles } from '../../hooks/useTheme.ts';
+import { createThemedStyles, useColors } from '../../hooks/useTheme.ts';
 import type { Playback } from '../../stores/Playback.ts';
 import { AppText } from '../AppText.tsx';
 import { Touchable } from '../Touchable.tsx';
@@ -21,17 +21,24 @@ function VideoSurface({
   playback: Playback;
 }): ReactNode {
   const player = useVideoPlayer(sourceUri);
+  const colors = useColors();
   const styles = useStyles();
+  const isLoading = usePlaybackState(playback, (state) => state.mediaStatus === 'loading');
   useEffect(() => playback.attachPlayer(player), [playback, player]);
   return (
-    <VideoView
-      player={player}
-      nativeControls={false}
-      allowsVideoFrameAnalysis={false}
-      contentFit="contain"
-      playsInline
-      style={styles.video}
-    />
+    <>
+      <VideoView
+        player={player}
+        nativeControls={false}
+        allowsVideoFrameAnalysis={false}
+        contentFit="contain"
+        playsInline
+        style={styles.video}
+      />
+      {isLoading && (
+        <ActivityIndicator color={colors.onMediaSecondary} style={StyleSheet.absoluteFill} />
+      )}
+    </>
   );
 }
 

@@ -2,7 +2,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import StepBack from 'lucide-react-native/icons/step-back';
 import StepForward from 'lucide-react-native/icons/step-forward';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatTimecode } from '../../../core/timecode.ts';
@@ -17,11 +17,18 @@ import { IconButton } from '../IconButton.tsx';
 import { Touchable } from '../Touchable.tsx';
 
 const SPEEDS = [1, 1.25, 1.5, 2, 0.5, 0.75];
+/** Above this, the timecode does not fit beside the buttons on a screen 360 points wide. */
+const MAX_TIMECODE_FONT_SCALE = 1.05;
 
 function CurrentTimecode({ playback }: { playback: Playback }): ReactNode {
   const timecode = formatTimecode(useCurrentFrame(playback), useProject().timebase);
   return (
-    <AppText role="timer" variant="timecodeLarge" numberOfLines={1} adjustsFontSizeToFit>
+    <AppText
+      role="timer"
+      variant="timecodeLarge"
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_TIMECODE_FONT_SCALE}
+    >
       {timecode}
     </AppText>
   );
@@ -33,7 +40,10 @@ interface PlayerControlsProps {
   onTimecodePress?: () => void;
 }
 
-export function PlayerControls({ playback, onTimecodePress }: PlayerControlsProps): ReactNode {
+export const PlayerControls = memo(function PlayerControls({
+  playback,
+  onTimecodePress,
+}: PlayerControlsProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
@@ -84,7 +94,7 @@ export function PlayerControls({ playback, onTimecodePress }: PlayerControlsProp
       </Touchable>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   controls: {

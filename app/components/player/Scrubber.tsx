@@ -20,7 +20,8 @@ function getScrubRate(translationY: number): number {
 }
 
 function createScrubGesture(playback: Playback, trackWidth: number): PanGesture {
-  const framesPerPoint = playback.frameCount / trackWidth;
+  const convertToFrames = (distance: number): number =>
+    (distance / trackWidth) * playback.frameCount;
   // Fractional, so that movements of less than one frame accumulate.
   const position = { frame: 0 };
   const seekToPosition = (frame: number): void => {
@@ -31,9 +32,9 @@ function createScrubGesture(playback: Playback, trackWidth: number): PanGesture 
     .runOnJS(true)
     .enabled(trackWidth > 0)
     .minDistance(0)
-    .onBegin(({ x }) => seekToPosition(x * framesPerPoint))
+    .onBegin(({ x }) => seekToPosition(convertToFrames(x)))
     .onChange(({ changeX, translationY }) =>
-      seekToPosition(position.frame + changeX * framesPerPoint * getScrubRate(translationY)),
+      seekToPosition(position.frame + convertToFrames(changeX) * getScrubRate(translationY)),
     );
 }
 
@@ -43,15 +44,16 @@ export function Scrubber({ playback }: { playback: Playback }): ReactNode {
   const styles = useStyles();
   const [trackWidth, setTrackWidth] = useState(0);
   const gesture = useMemo(() => createScrubGesture(playback, trackWidth), [playback, trackWidth]);
-  const { frameCount } = playback;
-  const percent = usePlaybackState(playback, ({ frame }) => Math.round((frame / frameCount) * 100));
+  const percent = usePlaybackState(playback, ({ frame }) =>
+    Math.round((frame / playback.frameCount) * 100),
+  );
   const thumbOffset = usePlaybackState(playback, ({ frame }) =>
-    Math.round((frame / frameCount) * trackWidth),
+    Math.round((frame / playback.frameCount) * trackWidth),
   );
 
   const handleAccessibilityAction = ({ nativeEvent }: AccessibilityActionEvent): void => {
     const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
-    const stepFrames = Math.ceil(frameCount * ACCESSIBILITY_STEP_FRACTION);
+    const stepFrames = Math.ceil(playback.frameCount * ACCESSIBILITY_STEP_FRACTION);
     playback.seekToFrame(playback.getFrame() + direction * stepFrames);
   };
 

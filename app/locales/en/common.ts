@@ -54,6 +54,13 @@ export const sync = {
     '{{name}} changed the same text. Yours was saved later, and theirs is in the history.',
   ownSaveReplaced: '{{name}} saved the same text after you. Tap to find yours in the history.',
   editRejected: 'An edit wasn’t applied',
+  segmentsRejected_one: 'Your change to a paragraph wasn’t applied',
+  segmentsRejected_other: 'Your change to {{count}} paragraphs wasn’t applied',
+  cuesRejected_one: 'Your change to a subtitle wasn’t applied',
+  cuesRejected_other: 'Your change to {{count}} subtitles wasn’t applied',
+  repeatEdit: 'Someone else changed that part. Check it, then make your change again.',
+  storageFailed:
+    'This project couldn’t be stored for offline use. Free up some storage on your phone.',
   projectRemoved: '“{{title}}” is no longer available, and was removed from this phone.',
   saveFailed: 'Your change wasn’t saved. Check that your phone has free storage, then try again.',
   undoUnavailable: 'That step was skipped, because the same text has changed since.',

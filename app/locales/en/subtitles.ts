@@ -57,6 +57,7 @@ export const subtitles = {
     nextError: 'Next error',
     nextIssue: 'Next issue',
     fix: 'Fix {{count}}',
+    fixing: 'Fixing…',
     noIssues: 'No issues',
   },
 

@@ -13,8 +13,6 @@ export const transcript = {
   removeMediaMessage: 'It stays in the project, but plays only while you are online.',
   remove: 'Remove',
   downloading: 'Downloading media',
-  storageFailed:
-    'This project couldn’t be stored for offline use. Free up some storage on your phone.',
   proxyFailed: 'A copy that plays on your phone couldn’t be made. The owner can try again.',
   proxyFailedRetry: 'A copy that plays on your phone couldn’t be made. Tap to try again.',
   deleteProject: 'Delete project',
@@ -44,6 +42,7 @@ export const transcript = {
   },
 
   word: {
+    hint: 'Tap a word to go there. Hold it for more.',
     playFromHere: 'Move the playhead here',
     showActions: 'Show actions',
     bookmark: 'Bookmark',

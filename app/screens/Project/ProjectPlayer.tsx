@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { MediaPlayer } from '../../components/player/MediaPlayer.tsx';
@@ -9,7 +9,7 @@ import { useMediaSource } from '../../hooks/useMediaSource.ts';
 import { useProject } from '../../hooks/useOpenProject.ts';
 import { usePlaybackState } from '../../hooks/usePlayback.ts';
 import { createThemedStyles } from '../../hooks/useTheme.ts';
-import { useHasDraft, useScreenScope } from './screenScope.ts';
+import { hasDraft, useScreenScope, useScreenState } from './screenScope.ts';
 
 const MAX_PICTURE_HEIGHT_FRACTION = 0.27;
 /** Fits the two lines in which `MediaPlayer` says why nothing plays. */
@@ -21,11 +21,16 @@ export function ProjectPlayer(): ReactNode {
   const { store, playback } = useScreenScope();
   const project = useProject();
   const windowSize = useWindowDimensions();
-  const hasDraft = useHasDraft();
-  const isTyping = useKeyboardState((state) => state.isVisible) || hasDraft;
+  const isEditing = useScreenState(hasDraft);
+  const isTyping = useKeyboardState((state) => state.isVisible) || isEditing;
   const hasFailed = usePlaybackState(playback, (state) => state.mediaStatus === 'error');
   const isPlayable = useMediaSource(project) !== null && !hasFailed;
   const { pictureSize } = project;
+
+  const openTimecodeDialog = useCallback(
+    () => store.setState({ dialog: { kind: 'goToTimecode', frame: playback.getFrame() } }),
+    [store, playback],
+  );
 
   const getMediaHeight = (): number => {
     if (isTyping) return 0;
@@ -38,22 +43,21 @@ export function ProjectPlayer(): ReactNode {
   return (
     <View style={styles.player}>
       <MediaPlayer playback={playback} height={getMediaHeight()} />
-      {!isTyping && (
-        <View style={isPlayable && pictureSize !== null && styles.overPicture}>
-          <Scrubber playback={playback} />
-        </View>
-      )}
-      <PlayerControls
-        playback={playback}
-        onTimecodePress={() =>
-          store.setState({ dialog: { kind: 'goToTimecode', frame: playback.getFrame() } })
-        }
-      />
+      <View
+        style={[
+          isPlayable && pictureSize !== null && styles.overPicture,
+          isTyping && styles.hidden,
+        ]}
+      >
+        <Scrubber playback={playback} />
+      </View>
+      <PlayerControls playback={playback} onTimecodePress={openTimecodeDialog} />
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   player: { backgroundColor: colors.card },
+  hidden: { display: 'none' },
   overPicture: { marginTop: -MIN_TOUCH_SIZE },
 }));

@@ -1,34 +1,26 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { OpenProjectGate } from '../../components/OpenProjectGate.tsx';
-import { Screen } from '../../components/Screen.tsx';
 import { SyncIndicator } from '../../components/SyncIndicator.tsx';
 import { TranslationBanner } from '../../components/TranslationBanner.tsx';
 import { useProject, useRows } from '../../hooks/useOpenProject.ts';
 import { usePlayback } from '../../hooks/usePlayback.ts';
 import type { MainScreenProps } from '../../navigation/routeParams.ts';
 import { AnnotationList } from './annotations/AnnotationList.tsx';
-import { DraftActions } from './editing/DraftActions.tsx';
 import { FindBar } from './editing/FindBar.tsx';
-import { useDraftSaving } from './editing/useDraftSaving.ts';
+import { HiddenWhile } from './HiddenWhile.tsx';
 import { ProjectBottomBar } from './ProjectBottomBar.tsx';
 import { ProjectDialog } from './ProjectDialog.tsx';
+import { ProjectFrame } from './ProjectFrame.tsx';
 import { ProjectMenu } from './ProjectMenu.tsx';
 import { ProjectPlayer } from './ProjectPlayer.tsx';
 import { DownloadStatus, TranscriptionStatus } from './ProjectStatus.tsx';
 import { ProjectTabs } from './ProjectTabs.tsx';
-import {
-  createScreenStore,
-  ScreenScopeContext,
-  useHasDraft,
-  useScreenState,
-} from './screenScope.ts';
+import { createScreenStore, isTyping, ScreenScopeContext, useScreenState } from './screenScope.ts';
 import { TranscriptTab } from './transcript/TranscriptTab.tsx';
 import { WordMenu } from './transcript/WordMenu.tsx';
 import { TranscriptActions } from './TranscriptActions.tsx';
-import { useBackNavigation } from './useBackNavigation.ts';
 
 /** Falls back to the source language if the project lacks that translation. A draft keeps its own. */
 function useSelectedLanguage(requestedLanguage: string | undefined): string {
@@ -36,25 +28,18 @@ function useSelectedLanguage(requestedLanguage: string | undefined): string {
   const translation = useRows('translations').find(
     ({ language }) => language === requestedLanguage,
   );
-  const draftLanguage = useScreenState(({ draft }) => draft?.baseRow.language);
-  return draftLanguage ?? translation?.language ?? project.language;
+  const language = translation?.language ?? project.language;
+  return useScreenState(({ draft }) => draft?.baseRow.language ?? language);
 }
 
 function ProjectLayout({ navigation, route }: MainScreenProps<'Project'>): ReactNode {
-  const { t } = useTranslation();
   const project = useProject();
   const language = useSelectedLanguage(route.params.language);
   const { showsAnnotations = false } = route.params;
   const visibleLanguage = showsAnnotations ? null : language;
-  const hasDraft = useHasDraft();
   const isSearching = useScreenState(({ search }) => search !== null);
-  const isTyping = hasDraft || isSearching;
-  const finishDraft = useDraftSaving(language);
-  useBackNavigation(finishDraft);
 
-  const headerActions = hasDraft ? (
-    <DraftActions onDone={finishDraft} />
-  ) : (
+  const headerActions = (
     <>
       <SyncIndicator projectId={project.id} />
       {!showsAnnotations && <TranscriptActions language={language} />}
@@ -63,14 +48,11 @@ function ProjectLayout({ navigation, route }: MainScreenProps<'Project'>): React
   );
 
   return (
-    <Screen
-      title={hasDraft ? t('transcript.paragraph.edit') : project.title}
-      headerActions={headerActions}
-    >
+    <ProjectFrame language={language} headerActions={headerActions}>
       <KeyboardAvoidingView behavior="padding" style={styles.content}>
         <ProjectPlayer />
         {isSearching && <FindBar language={language} />}
-        <View style={isTyping && styles.hidden}>
+        <HiddenWhile condition={isTyping}>
           <ProjectTabs
             selectedLanguage={visibleLanguage}
             onSelectLanguage={(code) =>
@@ -81,7 +63,7 @@ function ProjectLayout({ navigation, route }: MainScreenProps<'Project'>): React
           <TranscriptionStatus />
           <DownloadStatus />
           {!showsAnnotations && <TranslationBanner language={language} />}
-        </View>
+        </HiddenWhile>
         {showsAnnotations ? (
           <AnnotationList
             language={language}
@@ -90,11 +72,13 @@ function ProjectLayout({ navigation, route }: MainScreenProps<'Project'>): React
         ) : (
           <TranscriptTab language={language} />
         )}
-        {!isTyping && <ProjectBottomBar selectedLanguage={language} />}
+        <HiddenWhile condition={isTyping}>
+          <ProjectBottomBar selectedLanguage={language} />
+        </HiddenWhile>
       </KeyboardAvoidingView>
       <WordMenu />
       <ProjectDialog language={language} />
-    </Screen>
+    </ProjectFrame>
   );
 }
 
@@ -126,5 +110,4 @@ export function ProjectScreen(props: MainScreenProps<'Project'>): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  hidden: { display: 'none' },
 });

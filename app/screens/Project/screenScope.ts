@@ -37,7 +37,7 @@ export type DialogRequest =
   | { kind: 'reassignRange'; range: FrameRange }
   | { kind: 'addParagraph' | 'goToTimecode'; frame: number };
 
-interface ScreenState {
+export interface ScreenState {
   /** The word under the latest touch, for the tap or long press that may follow. */
   touchedWord: WordReference | null;
   wordMenu: WordMenuTarget | null;
@@ -80,6 +80,10 @@ export function useScreenState<Value>(selector: (state: ScreenState) => Value): 
   return useStore(useScreenScope().store, selector);
 }
 
-export function useHasDraft(): boolean {
-  return useScreenState((state) => state.draft !== null);
+export function hasDraft({ draft }: ScreenState): boolean {
+  return draft !== null;
+}
+
+export function isTyping({ draft, search }: ScreenState): boolean {
+  return draft !== null || search !== null;
 }

@@ -19,6 +19,7 @@ import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Cue } from '../../../core/model.ts';
 import { BottomBar, BottomBarItem } from '../../components/BottomBar.tsx';
+import { useBlockingTask } from '../../hooks/useBlockingTask.ts';
 import { useIsProjectComplete } from '../../hooks/useOpenProject.ts';
 import { usePlaybackState } from '../../hooks/usePlayback.ts';
 import { useEditorScope } from './editing/editorScope.ts';
@@ -45,13 +46,8 @@ function LoopItem(): ReactNode {
   const isReady = usePlaybackState(playback, (state) => state.mediaStatus === 'ready');
 
   const toggleLoop = (): void => {
-    if (isLooping) {
-      playback.pause();
-      // Seeking ends the loop.
-      playback.seekToFrame(playback.getFrame());
-    } else if (cue) {
-      playback.playRanges([cue], { isLooping: true });
-    }
+    if (isLooping) playback.stopRanges();
+    else if (cue) playback.playRanges([cue], { isLooping: true });
   };
 
   return (
@@ -65,15 +61,30 @@ function LoopItem(): ReactNode {
 }
 
 interface EditorToolbarProps {
-  onFixProblems: () => void;
+  onFixProblems: () => Promise<unknown>;
 }
 
-function ProblemItems({ onFixProblems }: EditorToolbarProps): ReactNode {
+function FixItem({ onFixProblems }: EditorToolbarProps): ReactNode {
+  const { t } = useTranslation();
+  const isComplete = useIsProjectComplete();
+  const count = useTrack().severities.filter(Boolean).length;
+  const { isRunning, runTask } = useBlockingTask(onFixProblems);
+  const idleLabel =
+    count > 0 ? t('subtitles.toolbar.fix', { count }) : t('subtitles.toolbar.noIssues');
+  return (
+    <ToolbarItem
+      icon={count > 0 ? WandSparkles : CircleCheck}
+      label={isRunning ? t('subtitles.toolbar.fixing') : idleLabel}
+      isDisabled={count === 0 || !isComplete || isRunning}
+      onPress={runTask}
+    />
+  );
+}
+
+function ProblemItems(props: EditorToolbarProps): ReactNode {
   const { t } = useTranslation();
   const { session, canEdit } = useEditorScope();
   const { cues, severities, selectedIndex } = useTrack();
-  const isComplete = useIsProjectComplete();
-  const problemCount = severities.filter(Boolean).length;
   const hasErrors = severities.includes('error');
   // Errors block export, so they come before warnings and outdated cues.
   const needsAttention = (cue: Cue, index: number): boolean =>
@@ -89,18 +100,7 @@ function ProblemItems({ onFixProblems }: EditorToolbarProps): ReactNode {
         isDisabled={!nextCue}
         onPress={() => nextCue && session.showCue(nextCue)}
       />
-      {canEdit && (
-        <ToolbarItem
-          icon={problemCount > 0 ? WandSparkles : CircleCheck}
-          label={
-            problemCount > 0
-              ? t('subtitles.toolbar.fix', { count: problemCount })
-              : t('subtitles.toolbar.noIssues')
-          }
-          isDisabled={problemCount === 0 || !isComplete}
-          onPress={onFixProblems}
-        />
-      )}
+      {canEdit && <FixItem {...props} />}
     </>
   );
 }

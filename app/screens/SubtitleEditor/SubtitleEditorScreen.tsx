@@ -26,9 +26,9 @@ function SubtitleEditor(): ReactNode {
   const [dialogName, setDialogName] = useState<DialogName | null>(null);
   const title = t('subtitles.title', { language: getLanguageName(context.language) });
 
-  const fixProblems = (): void => {
+  const fixProblems = async (): Promise<void> => {
     if (sourceLanguage) setDialogName('fixTranslation');
-    else void trackCommands.fixProblems();
+    else await trackCommands.fixProblems();
   };
 
   return (

@@ -95,7 +95,7 @@ export class EditSender {
         const lostChanges = error.status === 409 ? listUnrecordedChanges(replica, edit) : changes;
         await undeliveredTexts.addChanges(replica, lostChanges);
       }
-      emitEvent({ kind: 'editRejected', projectId, error });
+      emitEvent({ kind: 'editRejected', projectId, edit, error });
       return false;
     }
   }

@@ -55,13 +55,15 @@ export class ProjectSync {
     }));
   }
 
-  /** Resolves once every edit added before the call has been accepted or rejected. */
+  /** Resolves once every edit, also one added meanwhile, has been accepted or rejected. */
   synchronize(): Promise<void> {
     return this.executor.run(async () => {
       try {
         await this.loadCache();
-        await this.sender.sendEdits(this.replica);
-        await this.fetchChanges();
+        do {
+          await this.sender.sendEdits(this.replica);
+          await this.fetchChanges();
+        } while (this.sender.listUnansweredEdits().length > 0);
       } catch (error) {
         if (hasErrorCode(error, 'project_not_found')) await this.removeProject();
         if (!this.replica) this.store.setState({ error });

@@ -39,7 +39,7 @@ it('continues after a replacement that contains the query', async () => {
 it('reverts Replace all with one undo', async () => {
   await renderSearch('sounds', 'noises');
   await pressButton('Replace all');
-  expect(screen.getAllByText('noises')).toHaveLength(2);
+  expect(await screen.findAllByText('noises')).toHaveLength(2);
 
   await pressButton('Undo');
 

@@ -3,7 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import WholeWord from 'lucide-react-native/icons/whole-word';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { ActivityIndicator, TextInput, View, type TextInputProps } from 'react-native';
 import type { SearchQuery } from '../../../../core/transcript/search.ts';
 import { AppText } from '../../../components/AppText.tsx';
 import { Button } from '../../../components/Button.tsx';
@@ -18,6 +18,7 @@ import {
   SPACING,
 } from '../../../constants/layout.ts';
 import { TEXT_STYLES } from '../../../constants/typography.ts';
+import { useBlockingTask } from '../../../hooks/useBlockingTask.ts';
 import { useCanPerform, useIsProjectComplete } from '../../../hooks/useOpenProject.ts';
 import { createThemedStyles, useColors } from '../../../hooks/useTheme.ts';
 import { useFindAndReplace } from './useFindAndReplace.ts';
@@ -55,10 +56,10 @@ export function FindBar({ language }: { language: string }): ReactNode {
     useFindAndReplace(language, searchedQuery);
   const hasMatches = matchCount > 0;
 
-  const replaceAll = async (): Promise<void> => {
+  const replaceAll = useBlockingTask(async () => {
     if (await replaceAllMatches(replacement))
       showToast('success', t('transcript.find.replaced', { count: matchCount }));
-  };
+  });
 
   return (
     <View style={styles.bar}>
@@ -115,13 +116,17 @@ export function FindBar({ language }: { language: string }): ReactNode {
           />
           <Touchable
             label={t('transcript.find.replaceAll')}
-            disabled={!hasMatches || !isProjectComplete}
-            onPress={replaceAll}
+            disabled={!hasMatches || !isProjectComplete || replaceAll.isRunning}
+            onPress={replaceAll.runTask}
             style={styles.button}
           >
-            <AppText variant="bodyStrong" color="accentText">
-              {t('transcript.find.all')}
-            </AppText>
+            {replaceAll.isRunning ? (
+              <ActivityIndicator color={colors.accent} />
+            ) : (
+              <AppText variant="bodyStrong" color="accentText">
+                {t('transcript.find.all')}
+              </AppText>
+            )}
           </Touchable>
         </View>
       )}

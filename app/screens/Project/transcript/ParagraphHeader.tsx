@@ -9,7 +9,8 @@ import { Touchable } from '../../../components/Touchable.tsx';
 import { RADIUS, SPACING } from '../../../constants/layout.ts';
 import { useIsProjectComplete, useRows } from '../../../hooks/useOpenProject.ts';
 import { useColors } from '../../../hooks/useTheme.ts';
-import { useHasDraft, useScreenScope } from '../screenScope.ts';
+import { HiddenWhile } from '../HiddenWhile.tsx';
+import { hasDraft, useScreenScope } from '../screenScope.ts';
 import { PARAGRAPH_HEADER_HEIGHT } from './paragraphLayout.ts';
 import { ParagraphMenu, type ParagraphMenuProps } from './ParagraphMenu.tsx';
 
@@ -24,7 +25,6 @@ export function ParagraphHeader({ speakerIndex, ...menuProps }: ParagraphHeaderP
   const { t } = useTranslation();
   const colors = useColors();
   const { store } = useScreenScope();
-  const hasDraft = useHasDraft();
   const isProjectComplete = useIsProjectComplete();
   const hasBookmark = useRows('bookmarks').some(({ frame }) => containsFrame(segment, frame));
   const color = colors.speakerTexts[speakerIndex % colors.speakerTexts.length];
@@ -60,12 +60,10 @@ export function ParagraphHeader({ speakerIndex, ...menuProps }: ParagraphHeaderP
         </View>
       )}
       {segment.isOutdated && <Badge tone="warning" label={t('transcript.outdated')} />}
-      {!hasDraft && (
-        <View style={styles.menu}>
-          {/* The key closes an open menu when playback recycles this cell for another paragraph. */}
-          <ParagraphMenu key={segment.id} {...menuProps} />
-        </View>
-      )}
+      <HiddenWhile condition={hasDraft} style={styles.menu}>
+        {/* The key closes an open menu when playback recycles this cell for another paragraph. */}
+        <ParagraphMenu key={segment.id} {...menuProps} />
+      </HiddenWhile>
     </View>
   );
 }

@@ -1,10 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type LongPressGesture } from 'react-native-gesture-handler';
 import type { SyncedRow } from '../../../../core/sync/collections.ts';
 import { formatTimecode } from '../../../../core/timecode.ts';
 import { listSpeakers } from '../../../../core/transcript/speakers.ts';
+import { AppText } from '../../../components/AppText.tsx';
 import { playImpactHaptic } from '../../../components/haptics.ts';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/layout.ts';
 import { useCanPerform, useProject } from '../../../hooks/useOpenProject.ts';
@@ -47,7 +49,17 @@ function revealEditedRow(list: SegmentListRef, index: number, listHeight: number
   list.scrollToOffset({
     offset: layout.y + Math.max(0, layout.height - listHeight),
     animated: false,
+    skipFirstItemOffset: false,
   });
+}
+
+function GestureHint(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <AppText variant="caption" color="secondaryText" style={styles.hint}>
+      {t('transcript.word.hint')}
+    </AppText>
+  );
 }
 
 export function TranscriptList({
@@ -110,6 +122,7 @@ export function TranscriptList({
               }
             />
           )}
+          ListHeaderComponent={GestureHint}
           keyboardShouldPersistTaps="handled"
           // While editing, even the last paragraph must be able to scroll to the top.
           contentContainerStyle={{
@@ -127,4 +140,5 @@ export function TranscriptList({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  hint: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

@@ -9,7 +9,7 @@ import {
   useLanguageRows,
   useProject,
 } from '../../../hooks/useOpenProject.ts';
-import { useHasDraft } from '../screenScope.ts';
+import { hasDraft, useScreenState } from '../screenScope.ts';
 import { TranscriptList } from './TranscriptList.tsx';
 
 /** The transcript, or its translation into `language`. */
@@ -18,8 +18,8 @@ export function TranscriptTab({ language }: { language: string }): ReactNode {
   const project = useProject();
   const segments = useLanguageRows('segments', language);
   const isProjectComplete = useIsProjectComplete();
-  const hasDraft = useHasDraft();
-  if (segments.length > 0 || hasDraft) return <TranscriptList key={language} segments={segments} />;
+  const hasText = useScreenState((state) => segments.length > 0 || hasDraft(state));
+  if (hasText) return <TranscriptList key={language} segments={segments} />;
 
   return (
     <ScrollView contentContainerStyle={styles.placeholder}>

@@ -43,12 +43,17 @@ function renderCell({ item, index }: ListRenderItemInfo<SyncedRow<'cues'>>): Rea
 export function CueList(): ReactNode {
   const { cues, selectedIndex } = useTrack();
   const listRef = useRef<FlashListRef<SyncedRow<'cues'>>>(null);
+  const revealedIndexRef = useRef(-1);
   const [hasLoaded, setHasLoaded] = useState(false);
   const [height, setHeight] = useState(0);
 
   // The keyboard changes the list's height, so the selected cue is scrolled into view again.
   useEffect(() => {
-    if (hasLoaded) void listRef.current?.scrollToIndex({ index: selectedIndex, animated: true });
+    if (!hasLoaded) return;
+    // Opening the editor scrolls twice in quick succession, which would cancel an animation.
+    const isAdjacent = Math.abs(selectedIndex - revealedIndexRef.current) === 1;
+    revealedIndexRef.current = selectedIndex;
+    void listRef.current?.scrollToIndex({ index: selectedIndex, animated: isAdjacent });
   }, [hasLoaded, selectedIndex, height]);
 
   if (cues.length === 0) return <EmptyTrack />;

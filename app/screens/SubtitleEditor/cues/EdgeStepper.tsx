@@ -12,7 +12,7 @@ import { createThemedStyles, useColors } from '../../../hooks/useTheme.ts';
 import { useEditorScope } from '../editing/editorScope.ts';
 
 /** Above this, the timecode would cover the icons on a screen 360 points wide. */
-const MAX_FONT_SCALE = 1.15;
+const MAX_FONT_SCALE = 1.1;
 
 const NudgeButton = memo(function NudgeButton({
   edge,

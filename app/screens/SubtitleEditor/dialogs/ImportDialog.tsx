@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDuration } from '../../../../core/duration.ts';
@@ -8,6 +7,7 @@ import { AppDialog } from '../../../components/AppDialog.tsx';
 import { AppText } from '../../../components/AppText.tsx';
 import { SwitchRow } from '../../../components/ListRow.tsx';
 import { ErrorNotice, Notice } from '../../../components/Notice.tsx';
+import { useBlockingTask } from '../../../hooks/useBlockingTask.ts';
 import { useEditorScope } from '../editing/editorScope.ts';
 import { useSubtitleFilePicker, type PickedSubtitleFile } from './useSubtitleFilePicker.ts';
 
@@ -31,11 +31,8 @@ function ImportConfirmation({
     text,
   }));
   const pastEndCount = cues.filter((cue) => cue.endFrame > context.frameCount).length;
-  const cueImport = useMutation({
-    mutationFn: () => trackCommands.importCues(cues),
-    onSuccess(isSaved) {
-      if (isSaved) onClose();
-    },
+  const cueImport = useBlockingTask(async () => {
+    if (await trackCommands.importCues(cues)) onClose();
   });
 
   return (
@@ -46,8 +43,8 @@ function ImportConfirmation({
         { label: t('common.cancel'), onPress: onClose },
         {
           label: t('subtitles.fileImport.confirm'),
-          isLoading: cueImport.isPending,
-          onPress: cueImport.mutate,
+          isLoading: cueImport.isRunning,
+          onPress: cueImport.runTask,
         },
       ]}
     >

@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppDialog } from '../../../components/AppDialog.tsx';
 import { AppText } from '../../../components/AppText.tsx';
 import { SwitchRow } from '../../../components/ListRow.tsx';
+import { useBlockingTask } from '../../../hooks/useBlockingTask.ts';
 import { useEditorScope } from '../editing/editorScope.ts';
 
 interface RebuildDialogProps {
@@ -16,12 +16,11 @@ export function RebuildDialog({ editedCueCount, onClose }: RebuildDialogProps): 
   const { trackCommands, sourceLanguage } = useEditorScope();
   const isTranslation = sourceLanguage !== null;
   const [keepsEdits, setKeepsEdits] = useState(true);
-  const rebuild = useMutation({
-    mutationFn: () =>
-      isTranslation ? trackCommands.rebreakLines() : trackCommands.rebuildCues({ keepsEdits }),
-    onSuccess(isSaved) {
-      if (isSaved) onClose();
-    },
+  const rebuild = useBlockingTask(async () => {
+    const isSaved = await (isTranslation
+      ? trackCommands.rebreakLines()
+      : trackCommands.rebuildCues({ keepsEdits }));
+    if (isSaved) onClose();
   });
 
   return (
@@ -32,8 +31,8 @@ export function RebuildDialog({ editedCueCount, onClose }: RebuildDialogProps): 
         { label: t('subtitles.rebuild.decline'), onPress: onClose },
         {
           label: t('subtitles.rebuild.confirm'),
-          isLoading: rebuild.isPending,
-          onPress: rebuild.mutate,
+          isLoading: rebuild.isRunning,
+          onPress: rebuild.runTask,
         },
       ]}
     >
