@@ -9,12 +9,13 @@ import type { TranslatedTranscript } from '../engines/translation/translate-tran
 import { ROW_STORES } from '../sync/row-stores.ts';
 import { writeRows } from '../sync/write-rows.ts';
 import {
-  deletePassagesExcept,
+  deleteTranslatedPassages,
   insertTranslatedPassages,
   type TranslatedPassage,
 } from './fingerprint-queries.ts';
 import {
   getSentenceKey,
+  listFingerprints,
   TEXT_COLLECTION_NAMES,
   type SourceUnit,
   type TextCollectionName,
@@ -127,6 +128,12 @@ function listNewPassages(
   );
 }
 
+/** Returns the fingerprints of the translated passages that the source no longer has. */
+function listStaleFingerprints({ passages, translatedFingerprints }: TranslationPlan): string[] {
+  const currentFingerprints = new Set(listFingerprints([...passages.segments, ...passages.cues]));
+  return [...translatedFingerprints].filter((fingerprint) => !currentFingerprints.has(fingerprint));
+}
+
 /** Writes `result`, which makes the translation up to date with the snapshot of `plan`. */
 export async function applyPlan(
   transaction: Transaction,
@@ -140,6 +147,6 @@ export async function applyPlan(
     ...(await writeReplacements(transaction, run, 'segments', plan.segments, segmentFactory)),
     ...(await writeReplacements(transaction, run, 'cues', plan.cues, cueFactory)),
   ]);
-  await deletePassagesExcept(transaction, run, [...plan.translatedFingerprints]);
+  await deleteTranslatedPassages(transaction, run, listStaleFingerprints(plan));
   await insertTranslatedPassages(transaction, run, listNewPassages(plan, skippedUnits));
 }

@@ -1,5 +1,5 @@
 import type { Queryable, Transaction } from '../database/database.ts';
-import { listFingerprints, type PassageRange } from './passages.ts';
+import type { PassageRange } from './passages.ts';
 
 interface TranslationKey {
   projectId: string;
@@ -11,6 +11,17 @@ export interface TranslatedPassage extends PassageRange {
   text: string;
   /** Null for a sentence of the transcript. */
   cueIds: string[] | null;
+}
+
+export async function listTranslatedFingerprints(
+  database: Queryable,
+  { projectId, language }: TranslationKey,
+): Promise<string[]> {
+  const rows = await database.query<{ fingerprint: string }>(
+    'SELECT fingerprint FROM translated_fingerprints WHERE project_id = $1 AND language = $2',
+    [projectId, language],
+  );
+  return rows.map(({ fingerprint }) => fingerprint);
 }
 
 /** Returns those of `fingerprints` whose source text the translation renders. */
@@ -48,24 +59,12 @@ export function searchTranslatedPassages(
 export async function deleteTranslatedPassages(
   transaction: Transaction,
   { projectId, language }: TranslationKey,
-  passages: readonly TranslatedPassage[],
+  fingerprints: readonly string[],
 ): Promise<void> {
   await transaction.query(
     `DELETE FROM translated_fingerprints
      WHERE project_id = $1 AND language = $2 AND fingerprint = ANY($3)`,
-    [projectId, language, listFingerprints(passages)],
-  );
-}
-
-export async function deletePassagesExcept(
-  transaction: Transaction,
-  { projectId, language }: TranslationKey,
-  keptFingerprints: readonly string[],
-): Promise<void> {
-  await transaction.query(
-    `DELETE FROM translated_fingerprints
-     WHERE project_id = $1 AND language = $2 AND fingerprint NOT IN (SELECT unnest($3::text[]))`,
-    [projectId, language, keptFingerprints],
+    [projectId, language, fingerprints],
   );
 }
 

@@ -3,7 +3,7 @@ import type { Transaction } from '../database/database.ts';
 import { listCues } from '../subtitles/queries.ts';
 import { writeRows } from '../sync/write-rows.ts';
 import { listSegments } from '../transcripts/queries.ts';
-import { deletePassagesExcept } from './fingerprint-queries.ts';
+import { deleteTranslatedPassages, listTranslatedFingerprints } from './fingerprint-queries.ts';
 import { cancelRun } from './outcomes.ts';
 import { listTranslations } from './queries.ts';
 import { listRuns } from './run-queries.ts';
@@ -26,7 +26,12 @@ async function markAllOutdated(
   { language }: Translation,
   paragraphs: readonly Segment[],
 ): Promise<void> {
-  await deletePassagesExcept(transaction, { projectId, language }, []);
+  const key = { projectId, language };
+  await deleteTranslatedPassages(
+    transaction,
+    key,
+    await listTranslatedFingerprints(transaction, key),
+  );
   const sentences = await listSegments(transaction, projectId, language);
   await writeRows(transaction, projectId, 'segments', {
     savedRows: sentences.map((sentence) => ({

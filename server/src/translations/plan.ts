@@ -5,7 +5,7 @@ import type { Transaction } from '../database/database.ts';
 import type { ProjectRecord } from '../projects/project-record.ts';
 import { listCues } from '../subtitles/queries.ts';
 import { listSegments } from '../transcripts/queries.ts';
-import { findTranslatedFingerprints } from './fingerprint-queries.ts';
+import { findTranslatedFingerprints, listTranslatedFingerprints } from './fingerprint-queries.ts';
 import {
   listCuePassages,
   listFingerprints,
@@ -33,7 +33,7 @@ export interface TranslationPlan {
   sequence: number;
   source: Source;
   passages: Record<TextCollectionName, Passage[]>;
-  /** Of the `passages` that the translation already renders. */
+  /** Of the passages that the translation renders before the plan is applied. */
   translatedFingerprints: ReadonlySet<string>;
   segments: Replacement<Segment>[];
   cues: Replacement<Cue>[];
@@ -120,15 +120,15 @@ export async function planTranslation(
     segments: listSentencePassages(source.segments),
     cues: listCuePassages(source),
   };
+  const key = { projectId: project.id, language };
+  const fingerprints = listFingerprints([...passages.segments, ...passages.cues]);
   const state: TranslationState = {
     segments: await listSegments(transaction, project.id, language, ranges),
     cues: await listCues(transaction, project.id, language, ranges),
     editedIds: await listEditedRowIds(transaction, project.id, language),
-    translatedFingerprints: await findTranslatedFingerprints(
-      transaction,
-      { projectId: project.id, language },
-      listFingerprints([...passages.segments, ...passages.cues]),
-    ),
+    translatedFingerprints: ranges
+      ? await findTranslatedFingerprints(transaction, key, fingerprints)
+      : new Set(await listTranslatedFingerprints(transaction, key)),
   };
   return {
     language,

@@ -10,7 +10,7 @@ import {
   type TranslatedPassage,
 } from '../fingerprint-queries.ts';
 import { markOutdatedRows } from '../outdated-rows.ts';
-import { TEXT_COLLECTION_NAMES, type PassageRange } from '../passages.ts';
+import { listFingerprints, TEXT_COLLECTION_NAMES, type PassageRange } from '../passages.ts';
 import { getTranslation } from '../queries.ts';
 import type { GlossaryEntry } from './schemas.ts';
 
@@ -83,7 +83,8 @@ export async function markChangedTerms(
     if (passages.length === 0) continue;
 
     // An affected passage counts as text that has just been added and was never translated.
-    await deleteTranslatedPassages(transaction, { projectId: project.id, language }, passages);
+    const key = { projectId: project.id, language };
+    await deleteTranslatedPassages(transaction, key, listFingerprints(passages));
     const rangesByCollection = {
       segments: passages.filter(({ cueIds }) => cueIds === null),
       cues: await loadCueRanges(transaction, project.id, passages),
