@@ -76,6 +76,7 @@ describe('glossary', () => {
     { term: 'Apple Watch', translation: 'Reloj' },
     { term: 'rough cut', translation: 'premontaje' },
     { term: 'C++ (beta)', translation: '$& más' },
+    { term: 'director’s cut', translation: 'montaje' },
     { term: '東京', translation: 'Tokio' },
   ];
 
@@ -85,6 +86,8 @@ describe('glossary', () => {
     ['prefers the longest term', 'My Apple Watch.', 'My-es Reloj.'],
     ['capitalises a term that opens a sentence', 'Rough cut done.', 'Premontaje done-es.'],
     ['matches a term in capitals', 'MY ROUGH CUT.', 'MY-ES PREMONTAJE.'],
+    ['matches either apostrophe', "My director's cut.", 'My-es montaje.'],
+    ['punctuates a term that is a whole sentence', 'Apple!', '¡Apple!'],
     ['does not match a name in lower case', 'My apple.', 'My-es apple-es.'],
     ['does not match part of a word', 'Visit Appleton.', 'Visit-es Appleton-es.'],
     ['treats pattern characters as text', 'Try C++ (beta) now.', 'Try-es $& más now-es.'],

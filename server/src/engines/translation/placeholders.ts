@@ -57,10 +57,12 @@ export function listTermReplacements(glossary: readonly GlossaryEntry[]): Map<st
   ];
   for (const convertCase of caseConversions) {
     for (const { term, translation } of glossary) {
-      replacementBySpelling.set(
-        convertCase(term.trim().normalize()),
-        convertCase(translation?.trim() || term.trim()),
-      );
+      const spelling = convertCase(term.trim().normalize());
+      const replacement = convertCase(translation?.trim() || term.trim());
+      // A phone's keyboard types ’ where the recogniser writes '.
+      for (const apostrophe of ["'", '’']) {
+        replacementBySpelling.set(spelling.replace(/['’]/g, apostrophe), replacement);
+      }
     }
   }
   replacementBySpelling.delete('');

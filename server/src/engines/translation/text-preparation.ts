@@ -83,7 +83,8 @@ export function prepareText(
 export function restoreText(modelOutput: string, source: PreparedText, language: string): string {
   const { prefix, body, suffix, isUpperCase } = source;
   const output = removeAdditions(normalizeWhitespace(modelOutput), body.text);
-  const translation = output === '' ? body.text : correctPunctuation(output, body.text, language);
+  const text = output || body.text;
+  const translation = /\p{L}/u.test(text) ? correctPunctuation(text, body.text, language) : text;
   const casedTranslation = isUpperCase ? translation.toLocaleUpperCase(language) : translation;
   return prefix + unmaskTranslation(casedTranslation, body) + suffix;
 }
