@@ -8,6 +8,7 @@ export const translation = {
   length_one: '{{count}} language × {{minutes}} min',
   length_other: '{{count}} languages × {{minutes}} min',
   updatingQuote: 'Updating…',
+  chooseLanguage: 'Choose a language',
   start: 'Start translating',
   startWithBalance: 'Pay {{price}} from balance',
   startWithCredit: 'Translate with {{minutes}} min credit',

@@ -20,7 +20,8 @@ import { TranslationCard } from './TranslationCard.tsx';
 import { useTranslationCheckout } from './useTranslationCheckout.ts';
 
 /** Names what the order spends, because the quote can be scrolled out of view. */
-function getStartLabel(quote: Quote | undefined): string {
+function getStartLabel(languageCount: number, quote: Quote | undefined): string {
+  if (languageCount === 0) return t('translation.chooseLanguage');
   if (quote?.totalCents)
     return t('translation.startWithBalance', { price: formatCents(quote.totalCents) });
   if (quote?.freeMinutesUsed)
@@ -76,7 +77,12 @@ function TranslateContent({ navigation, route }: MainScreenProps<'Translate'>): 
           onPress={() => navigation.navigate('Glossary', { projectId })}
         />
       }
-      footer={<PayButton checkout={checkout} freeLabel={getStartLabel(checkout.quoteQuery.data)} />}
+      footer={
+        <PayButton
+          checkout={checkout}
+          freeLabel={getStartLabel(languages.length, checkout.quoteQuery.data)}
+        />
+      }
     >
       {translations.length > 0 && <SectionTitle>{t('translation.existingHeading')}</SectionTitle>}
       {translations.map((translation) => (
