@@ -2,8 +2,7 @@ import { InvalidInputError } from '../../../core/errors.ts';
 import { downmixBlock } from './audio-downmix.ts';
 import { UNREADABLE_MEDIA_MESSAGE, type AudioStreamInfo, type MediaInfo } from './probe.ts';
 import { buildInputArguments, FfmpegExitError, streamProgramOutput } from './process.ts';
-
-export const SAMPLE_RATE = 16_000;
+import { SAMPLE_RATE } from './sample-rate.ts';
 
 const FORMAT_CHANGE_MESSAGE =
   'The sound in this file changes format partway, such as from mono to stereo. Export it again as one continuous file.';

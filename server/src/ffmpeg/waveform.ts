@@ -1,6 +1,7 @@
 import { MAX_PEAK_VALUE, PEAKS_PER_SECOND } from '../../../core/waveform.ts';
-import { decodeAudio, SAMPLE_RATE } from './audio.ts';
+import { decodeAudio } from './audio.ts';
 import type { MediaInfo } from './probe.ts';
+import { SAMPLE_RATE } from './sample-rate.ts';
 
 const SAMPLES_PER_PEAK = SAMPLE_RATE / PEAKS_PER_SECOND;
 

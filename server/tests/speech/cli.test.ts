@@ -1,17 +1,11 @@
-import { spawnSync } from 'node:child_process';
 import { describe, expect, it } from 'vitest';
+import { runCli } from '../support/cli.ts';
 import { hasReferenceData } from '../support/optional-resources.ts';
 import { hasSpeechModels, SENTENCE_PATH } from './real-resources.ts';
 
-function runCommand(...commandArguments: string[]) {
-  return spawnSync('npm', ['run', '--silent', 'cli', '--', ...commandArguments], {
-    encoding: 'utf8',
-  });
-}
-
 describe('cli download-models', () => {
   it('fails for a name that is not in the catalogue', () => {
-    expect(runCommand('download-models', 'unknown')).toMatchObject({
+    expect(runCli(['download-models', 'unknown'])).toMatchObject({
       status: 1,
       stderr: 'The model catalogue has no entry with name "unknown"\n',
     });
@@ -22,7 +16,7 @@ describe.runIf(hasSpeechModels() && hasReferenceData())('cli transcribe', () => 
   it('reports an unreadable file and prints the transcript of the next', () => {
     const files = ['package.json', SENTENCE_PATH];
 
-    const { status, stdout, stderr } = runCommand('transcribe', '--language', 'en', ...files);
+    const { status, stdout, stderr } = runCli(['transcribe', '--language', 'en', ...files]);
 
     expect(status).toBe(1);
     expect(stderr).toContain('package.json: This file could not be read as video or audio.');

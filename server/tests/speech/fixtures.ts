@@ -1,4 +1,7 @@
-import { decodeEmissions, type CtcHypothesis } from '../../src/engines/speech/english/conformer.ts';
+import {
+  createCtcHypothesis,
+  type CtcHypothesis,
+} from '../../src/engines/speech/english/conformer.ts';
 import { CtcVocabulary } from '../../src/engines/speech/english/ctc-vocabulary.ts';
 import { WhisperTokenizer } from '../../src/engines/speech/whisper/tokenizer.ts';
 import type { TimedWord } from '../../src/engines/speech/words.ts';
@@ -32,7 +35,7 @@ const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 const CTC_PIECES = [...LETTERS, ...LETTERS.map((letter) => `▁${letter}`), '<blk>'];
 
 /** Emits a letter every second step. Each "_" in `text` stands for one second of silence. */
-export function createCtcHypothesis(text: string, confidence = 0.95): CtcHypothesis {
+export function simulateConformer(text: string, confidence = 0.95): CtcHypothesis {
   const vocabulary = new CtcVocabulary(
     CTC_PIECES.map((piece, token) => `${piece} ${token}`).join('\n'),
   );
@@ -42,12 +45,15 @@ export function createCtcHypothesis(text: string, confidence = 0.95): CtcHypothe
     .flatMap((word) =>
       word === '_'
         ? Array<number>(25).fill(blankToken)
-        : vocabulary.encodeWord(word).flatMap((token) => [token, blankToken]),
+        : [`▁${word[0]}`, ...word.slice(1)].flatMap((piece) => [
+            CTC_PIECES.indexOf(piece),
+            blankToken,
+          ]),
     );
   const emissions = tokens.map((token) =>
     new Float32Array(CTC_PIECES.length).fill(-8).with(token, Math.log(confidence)),
   );
-  return { words: decodeEmissions(emissions, vocabulary), emissions, vocabulary };
+  return createCtcHypothesis(emissions, vocabulary);
 }
 
 /** Returns audio that is speech in each of `speechSpansSec`. A sample's value is its time. */

@@ -58,6 +58,7 @@ describe('respellTerms', () => {
     ['Frank', 'To be frank.', 'To be frank.'],
     ['IT', 'Take it home.', 'Take it home.'],
     ['Noel Hart', 'It was Noel. Hart left.', 'It was Noel. Hart left.'],
+    ['Avery', 'It was a very good day.', 'It was a very good day.'],
     ['Peter', 'Ask Potter.', 'Ask Potter.'],
   ])('with the term %j, turns %j into %j', (term, text, expectedText) => {
     expect(joinTexts(respellTerms(createWords(text), [term]))).toBe(expectedText);
@@ -70,6 +71,15 @@ describe('respellTerms', () => {
     const words = createWords(text, { confidence: 0.4 });
 
     expect(joinTexts(respellTerms(words, [term]))).toBe(expectedText);
+  });
+
+  it.each([
+    ['Andoni', 'Press star and one.'],
+    ['Theresa', "There's a door."],
+  ])('does not take doubtful ordinary words for %j', (term, text) => {
+    const words = createWords(text, { confidence: 0.4 });
+
+    expect(joinTexts(respellTerms(words, [term]))).toBe(text);
   });
 
   it('gives a term the time of the words that it replaces', () => {

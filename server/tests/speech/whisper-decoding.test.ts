@@ -1,104 +1,105 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { joinWords } from '../../../core/word-joining.ts';
+import { createTokenProposer } from '../../src/engines/speech/whisper/draft.ts';
 import { findRowStarts } from '../../src/engines/speech/whisper/dynamic-time-warping.ts';
-import type { WhisperMetadata } from '../../src/engines/speech/whisper/metadata.ts';
-import { createTermBiaser } from '../../src/engines/speech/whisper/term-bias.ts';
-import { decodeWords } from '../../src/engines/speech/whisper/text-decoding.ts';
 import { groupTokensIntoWords } from '../../src/engines/speech/whisper/word-grouping.ts';
-import { createTokenizer, createWords, joinTexts } from './fixtures.ts';
-
-const METADATA: WhisperMetadata = {
-  melBinCount: 80,
-  encoderLayerCount: 1,
-  encoderHeadCount: 1,
-  decoderLayerCount: 1,
-  decoderHeadCount: 1,
-  decoderHeadSize: 1,
-  maxTokenCount: 448,
-  endToken: 256,
-  startToken: 257,
-  promptToken: 258,
-  transcribeToken: 259,
-  languageTokens: { en: 260 },
-  noTimestampsToken: 261,
-  nonSpeechTokens: [],
-};
-const VOCABULARY = { metadata: METADATA, tokenizer: createTokenizer() };
-const OPTIONS = { language: 'en', terms: [], draftWords: [] };
-
-/** A decoder that predicts the bytes of `text`, and the end token after any other input. */
-function createFakeSequence(text: string) {
-  const { endToken, noTimestampsToken } = METADATA;
-  const textTokens = [...Buffer.from(text)];
-  let history: number[] = [];
-  const predictLogits = (tokens: number[]) => {
-    const decodedTokens = tokens.slice(tokens.indexOf(noTimestampsToken) + 1);
-    const isPrefix = decodedTokens.every((token, index) => token === textTokens[index]);
-    const nextToken = isPrefix ? textTokens.at(decodedTokens.length) : undefined;
-    return new Float32Array(endToken + 1).with(nextToken ?? endToken, 20);
-  };
-  return {
-    appendTokens: vi.fn(async (tokens: readonly number[], predictionCount: number) => {
-      const predictions = tokens.map((_, index) =>
-        predictLogits([...history, ...tokens.slice(0, index + 1)]),
-      );
-      history = [...history, ...tokens];
-      return predictions.slice(-predictionCount);
-    }),
-    removeLastTokens(removedCount: number) {
-      history.length -= removedCount;
-    },
-  };
-}
-
-/** Decodes with a decoder that predicts the next of `texts` on each attempt. */
-async function decodeTexts(...texts: string[]) {
-  return joinTexts(
-    await decodeWords(VOCABULARY, () => createFakeSequence(texts.shift() ?? ''), OPTIONS),
-  );
-}
+import { decodeWithFakeWhisper } from './fake-whisper.ts';
+import { createTokenizer, createWords } from './fixtures.ts';
 
 describe('decodeWords', () => {
-  const longText = Array.from({ length: 40 }, (_, index) => index).join(' ');
+  it('finds the likeliest text although its first token is not the likeliest', async () => {
+    const probabilities = { ' I scream.': 0.3, ' I screamed.': 0.3, ' Ice cream.': 0.4 };
 
-  it("returns the decoder's text when the draft is partly wrong", async () => {
-    const draftWords = createWords('the quack brown box');
-
-    const words = await decodeWords(
-      VOCABULARY,
-      () => createFakeSequence(' The quick, brown fox.'),
-      { ...OPTIONS, draftWords },
-    );
-
-    expect(joinTexts(words)).toBe('The quick, brown fox.');
-  });
-
-  it('decodes several tokens in a pass when the draft is correct', async () => {
-    const sequence = createFakeSequence(' abcdefghijklm');
-
-    await decodeWords(VOCABULARY, () => sequence, {
-      ...OPTIONS,
-      draftWords: createWords('abcdefghijklm'),
-    });
-
-    expect(sequence.appendTokens).toHaveBeenCalledTimes(5);
+    expect(await decodeWithFakeWhisper(probabilities)).toBe('Ice cream.');
   });
 
   it('keeps one copy of a phrase on which the decoder loops', async () => {
-    expect(await decodeTexts(` Well,${' thank you.'.repeat(30)}`)).toBe('Well, thank you.');
+    const text = ` Well,${' thank you.'.repeat(30)}`;
+
+    expect(await decodeWithFakeWhisper({ [text]: 1 })).toBe('Well, thank you.');
   });
 
   it('keeps a sentence that is said twice', async () => {
     const text = 'Please stand clear of the doors. Please stand clear of the doors.';
 
-    expect(await decodeTexts(text)).toBe(text);
+    expect(await decodeWithFakeWhisper({ [` ${text}`]: 1 })).toBe(text);
+  });
+});
+
+describe('decodeWords with the Conformer', () => {
+  it.each([
+    ['a misheard word', 'The press rose.', 'The price rose.', 'the price rose'],
+    ['a word without its ending', 'All market fell.', 'All markets fell.', 'all markets fell'],
+    ['a skipped sentence', 'Yes. No.', 'Yes. They left. No.', 'yes they left no'],
+    ['an early end', 'Yes.', 'Yes. They left.', 'yes they left'],
+    ['an invented ending', 'Yes. Thanks for watching.', 'Yes.', 'yes _ _'],
+  ])('corrects %s', async (_description, likelyText, expectedText, conformerText) => {
+    const probabilities = { [` ${likelyText}`]: 0.9, [` ${expectedText}`]: 0.1 };
+
+    expect(await decodeWithFakeWhisper(probabilities, { conformerText })).toBe(expectedText);
   });
 
-  it('decodes a long text without punctuation again', async () => {
-    expect(await decodeTexts(longText, `${longText}.`)).toBe(`${longText}.`);
+  it.each([
+    ['digits', 'Pay 25 now.', 'Pay twenty five now.', 'pay twenty five now'],
+    ['an acronym', 'The NFL won.', 'The and fell won.', 'the and fell won'],
+    ['a text without fillers', 'We won.', 'We um won.', 'we um won'],
+  ])('keeps %s', async (_description, expectedText, unlikelyText, conformerText) => {
+    const probabilities = { [` ${expectedText}`]: 0.9, [` ${unlikelyText}`]: 0.1 };
+
+    expect(await decodeWithFakeWhisper(probabilities, { conformerText })).toBe(expectedText);
   });
 
-  it('discards a second attempt that has different words', async () => {
-    expect(await decodeTexts(longText, 'I think that is right.')).toBe(longText);
+  it("keeps Whisper's word when the Conformer is unsure", async () => {
+    const text = await decodeWithFakeWhisper(
+      { ' The press.': 0.9, ' The price.': 0.1 },
+      { conformerText: 'the price', conformerConfidence: 0.5 },
+    );
+
+    expect(text).toBe('The press.');
+  });
+
+  it("keeps Whisper's words when the Conformer hears none", async () => {
+    const text = await decodeWithFakeWhisper({ ' Stay away.': 1 }, { conformerText: '_' });
+
+    expect(text).toBe('Stay away.');
+  });
+});
+
+describe('decodeWords with terms', () => {
+  it('prefers a term to a likelier word', async () => {
+    const probabilities = { ' Ask Brook.': 0.9, ' Ask Proog.': 0.1 };
+
+    expect(await decodeWithFakeWhisper(probabilities, { terms: ['Proog'] })).toBe('Ask Proog.');
+  });
+
+  it('chooses a very unlikely term that sounds as close as the likely word', async () => {
+    const text = await decodeWithFakeWhisper(
+      { ' Ask Christy.': 0.995, ' Ask Christie.': 0.005 },
+      { terms: ['Christie'], conformerText: 'ask christi' },
+    );
+
+    expect(text).toBe('Ask Christie.');
+  });
+
+  it('does not insert a term that the Conformer does not hear', async () => {
+    const text = await decodeWithFakeWhisper(
+      { ' Ask Brook.': 0.6, ' Ask Proog.': 0.4 },
+      { terms: ['Proog'], conformerText: 'ask brook' },
+    );
+
+    expect(text).toBe('Ask Brook.');
+  });
+});
+
+describe('createTokenProposer', () => {
+  it.each([
+    ['the rest of the draft', ' ab c', 'd ef'],
+    ['nothing after text that the draft lacks', ' xy', ''],
+  ])('proposes %s', (_description, text, expectedText) => {
+    const tokenizer = createTokenizer();
+    const proposeTokens = createTokenProposer(tokenizer, createWords('ab cd ef'));
+
+    expect(tokenizer.decodeTokens(proposeTokens(tokenizer.encodeText(text)))).toBe(expectedText);
   });
 });
 
@@ -117,6 +118,12 @@ describe('groupTokensIntoWords', () => {
     expect(words.map((word) => word.text)).toEqual(expectedTexts);
   });
 
+  it('keeps the space between two Thai sentences', () => {
+    const words = groupTokensIntoWords(splitIntoBytes(' สวัสดีครับ ขอบคุณครับ'), 'th');
+
+    expect(joinWords(words, 'th')).toBe('สวัสดีครับ ขอบคุณครับ');
+  });
+
   it('gives a word the lowest probability of its tokens, apart from punctuation', () => {
     const tokens = [
       { bytes: Buffer.from(' Cue'), probability: 0.9 },
@@ -131,19 +138,6 @@ describe('groupTokensIntoWords', () => {
 describe('WhisperTokenizer', () => {
   it('merges the pair with the lowest id first', () => {
     expect(createTokenizer(['bc', 'ab']).encodeText('abc')).toEqual([97, 256]);
-  });
-});
-
-describe('createTermBiaser', () => {
-  it.each([
-    ['', ' ', 0],
-    [' ', 'E', 3],
-    [' E', 'm', 6],
-    [' A', 'm', undefined],
-  ])('after %j, biases %j by %s', (text, nextCharacter, expectedBias) => {
-    const getBiases = createTermBiaser(createTokenizer(), ['Emo'], 'en');
-
-    expect(getBiases([...Buffer.from(text)]).get(nextCharacter.charCodeAt(0))).toBe(expectedBias);
   });
 });
 

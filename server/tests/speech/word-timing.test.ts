@@ -2,13 +2,13 @@ import { describe, expect, it } from 'vitest';
 import { findWordEdges } from '../../src/engines/speech/audio/word-edges.ts';
 import { refineWordBoundary } from '../../src/engines/speech/english/boundary-refinement.ts';
 import { alignWordsByCtc } from '../../src/engines/speech/english/ctc-alignment.ts';
-import { createCtcHypothesis, createWords } from './fixtures.ts';
+import { createWords, simulateConformer } from './fixtures.ts';
 
 const FLAT = new Float32Array(500);
 const FLAT_LEVELS = { total: FLAT, voicing: FLAT, hiss: FLAT };
 
 function alignText(text: string, ctcText: string) {
-  return alignWordsByCtc(createWords(text), createCtcHypothesis(ctcText), FLAT_LEVELS);
+  return alignWordsByCtc(createWords(text), simulateConformer(ctcText), FLAT_LEVELS);
 }
 
 describe('alignWordsByCtc', () => {

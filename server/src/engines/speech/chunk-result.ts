@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { SAMPLE_RATE } from '../../ffmpeg/audio.ts';
+import { SAMPLE_RATE } from '../../ffmpeg/sample-rate.ts';
 import type { SpeechChunk } from './audio/chunking.ts';
 import type { Checkpoint } from './recognizer.ts';
 import type { VoiceSample } from './speakers/voice-samples.ts';

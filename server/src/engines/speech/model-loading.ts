@@ -11,7 +11,7 @@ export interface ModelFiles extends ModelPaths {
   graphDirectory: string;
 }
 
-interface WhisperModel extends WhisperVocabulary {
+export interface WhisperModel extends WhisperVocabulary {
   encoder: InferenceSession;
   decoder: InferenceSession;
 }
@@ -24,13 +24,19 @@ export interface ConformerModel {
 export interface SpeechModels {
   voiceActivity: InferenceSession;
   whisper: WhisperModel;
-  conformer: ConformerModel;
   speaker: InferenceSession;
 }
 
 /** Sessions are single-threaded: one chunk per core scales better than one chunk on all cores. */
-export function createSession(modelPath: string): Promise<InferenceSession> {
-  return InferenceSession.create(modelPath, { intraOpNumThreads: 1, interOpNumThreads: 1 });
+export function createSession(
+  modelPath: string,
+  options: InferenceSession.SessionOptions = {},
+): Promise<InferenceSession> {
+  return InferenceSession.create(modelPath, {
+    ...options,
+    intraOpNumThreads: 1,
+    interOpNumThreads: 1,
+  });
 }
 
 export async function loadWhisper(files: ModelFiles): Promise<WhisperModel> {
@@ -43,14 +49,18 @@ export async function loadWhisper(files: ModelFiles): Promise<WhisperModel> {
   };
 }
 
+export async function loadConformer(files: ModelFiles): Promise<ConformerModel> {
+  return {
+    session: await createSession(getGraphPaths(files.graphDirectory).conformer),
+    vocabulary: new CtcVocabulary(await readFile(files.conformerTokens, 'utf8')),
+  };
+}
+
+/** Loads the models that every language needs. */
 export async function loadSpeechModels(files: ModelFiles): Promise<SpeechModels> {
   return {
-    voiceActivity: await createSession(files.voiceActivity),
+    voiceActivity: await createSession(getGraphPaths(files.graphDirectory).voiceActivity),
     whisper: await loadWhisper(files),
-    conformer: {
-      session: await createSession(getGraphPaths(files.graphDirectory).conformer),
-      vocabulary: new CtcVocabulary(await readFile(files.conformerTokens, 'utf8')),
-    },
     speaker: await createSession(files.speaker),
   };
 }

@@ -23,7 +23,7 @@ const CLEAR_SPEECH_PROBABILITY = 0.8;
 const MIN_CLEAR_SPEECH_STEPS = countActivitySteps(0.25);
 const MIN_UNSUPPORTED_CONFIDENCE = 0.5;
 
-type SampleRecognizer = (samples: Float32Array) => Promise<TimedWord[]>;
+type AudioRecognizer = (audio: AnalyzedAudio) => Promise<TimedWord[]>;
 
 /**
  * Whisper writes something for any sound, so one of the two models must be sure that it is speech.
@@ -64,7 +64,7 @@ function estimateCorrectWordCount(words: readonly TimedWord[]): number {
 async function recoverSkippedSpeech(
   audio: AnalyzedAudio,
   words: TimedWord[],
-  recognizeSamples: SampleRecognizer,
+  recognizeAudio: AudioRecognizer,
 ): Promise<TimedWord[]> {
   const { speechProbabilities } = audio;
   const stepCount = speechProbabilities.length;
@@ -82,21 +82,21 @@ async function recoverSkippedSpeech(
 
   const firstHalf = sliceAudio(audio, 0, splitStep);
   const secondHalf = sliceAudio(audio, splitStep, stepCount);
-  const firstWords = await recognizeSamples(firstHalf.samples);
-  const secondWords = await recognizeSamples(secondHalf.samples);
+  const firstWords = await recognizeAudio(firstHalf);
+  const secondWords = await recognizeAudio(secondHalf);
   const recoveredCount =
     estimateCorrectWordCount([...firstWords, ...secondWords]) - estimateCorrectWordCount(words);
   if (recoveredCount < MIN_RECOVERED_WORD_COUNT) return words;
 
   return joinHalves(
-    await recoverSkippedSpeech(firstHalf, firstWords, recognizeSamples),
-    await recoverSkippedSpeech(secondHalf, secondWords, recognizeSamples),
+    await recoverSkippedSpeech(firstHalf, firstWords, recognizeAudio),
+    await recoverSkippedSpeech(secondHalf, secondWords, recognizeAudio),
   );
 }
 
 export async function recognizeAllSpeech(
   audio: AnalyzedAudio,
-  recognizeSamples: SampleRecognizer,
+  recognizeAudio: AudioRecognizer,
 ): Promise<TimedWord[]> {
-  return recoverSkippedSpeech(audio, await recognizeSamples(audio.samples), recognizeSamples);
+  return recoverSkippedSpeech(audio, await recognizeAudio(audio), recognizeAudio);
 }

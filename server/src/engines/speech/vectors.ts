@@ -46,8 +46,12 @@ export function normalizeVector(vector: Float32Array): Float32Array {
 /** Returns the index of the first maximum. */
 export function findMaximumIndex(values: ArrayLike<number>): number {
   let maximumIndex = 0;
+  let maximum = values[0];
   for (let index = 1; index < values.length; index++) {
-    if (values[index] > values[maximumIndex]) maximumIndex = index;
+    if (values[index] > maximum) {
+      maximumIndex = index;
+      maximum = values[index];
+    }
   }
   return maximumIndex;
 }

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { assertModelsInstalled } from '../models/model-directory.ts';
 import { createProcessPool } from '../process-pool.ts';
+import { MAX_CHUNK_SEC } from './audio/chunk-bounds.ts';
 import type * as BuildWorker from './graphs/build-worker.ts';
 import { getGraphDirectory } from './graphs/cache.ts';
 import type * as InferenceWorker from './inference-worker.ts';
@@ -53,6 +54,13 @@ export function createWhisperRecognizer(settings: SpeechSettings): SpeechRecogni
       }
       pendingGraphs ??= ensureGraphs(files).finally(() => (pendingGraphs = null));
       await pendingGraphs;
+
+      // The pool would start each process only when the first chunk for it is ready.
+      const chunkCount = Math.ceil(request.media.durationSec / MAX_CHUNK_SEC);
+      for (let index = 0; index < Math.min(chunkCount, settings.threadCount); index++) {
+        // The tasks that need the models report a failure to load them.
+        pool.runTask('preloadModels', { files, language }).catch(() => {});
+      }
 
       return recognizeSpeech(request, {
         maxPendingCount: PENDING_TASKS_PER_THREAD * settings.threadCount,

@@ -1,14 +1,15 @@
-import { SAMPLE_RATE } from '../../ffmpeg/audio.ts';
+import { SAMPLE_RATE } from '../../ffmpeg/sample-rate.ts';
+import type { AnalyzedAudio } from './audio/chunking.ts';
 import { computeConformerFeatures, computeEmphasizedSpectrogram } from './audio/features.ts';
 import { measureLevels } from './audio/levels.ts';
 import { amplifySamples } from './audio/samples.ts';
 import { findWordEdges } from './audio/word-edges.ts';
 import { runConformer } from './english/conformer.ts';
 import { alignWordsByCtc } from './english/ctc-alignment.ts';
-import { mergeHypotheses } from './english/merge.ts';
-import type { SpeechModels } from './model-loading.ts';
+import { createConformerScorer } from './english/fusion.ts';
+import type { ConformerModel, WhisperModel } from './model-loading.ts';
 import { alignWordsByAttention } from './whisper/attention-alignment.ts';
-import { DecoderSequence } from './whisper/decoder.ts';
+import { TokenDecoder } from './whisper/decoder.ts';
 import { encodeAudio } from './whisper/encoder.ts';
 import { decodeWords } from './whisper/text-decoding.ts';
 import type { TimedWord } from './words.ts';
@@ -18,35 +19,34 @@ export interface WordRecognitionOptions {
   terms: readonly string[];
 }
 
-/** Returns the timed words of at most 30 s of audio. The Conformer assists with English only. */
+/** Returns the timed words of at most 30 s of audio. `conformer` is for English only. */
 export async function recognizeWords(
-  { whisper, conformer }: SpeechModels,
-  recordedSamples: Float32Array,
+  { whisper, conformer }: { whisper: WhisperModel; conformer?: ConformerModel },
+  audio: AnalyzedAudio,
   { language, terms }: WordRecognitionOptions,
 ): Promise<TimedWord[]> {
-  const samples = amplifySamples(recordedSamples);
+  const samples = amplifySamples(audio.samples);
   const spectrogram = computeEmphasizedSpectrogram(samples);
   const levels = measureLevels(spectrogram);
-  const ctc =
-    language === 'en' ? await runConformer(conformer, computeConformerFeatures(spectrogram)) : null;
+  const ctc = conformer && (await runConformer(conformer, computeConformerFeatures(spectrogram)));
 
-  const encoderOutputs = await encodeAudio(whisper.encoder, samples, whisper.metadata.melBinCount);
-  const createSequence = (): DecoderSequence =>
-    new DecoderSequence(whisper.decoder, encoderOutputs, whisper.metadata);
-  const draftWords = ctc?.words ?? [];
-  const whisperWords = await decodeWords(whisper, createSequence, { language, terms, draftWords });
-
-  const words = ctc
-    ? mergeHypotheses(whisperWords, ctc, {
-        terms,
-        isCommonWord: (text) => whisper.tokenizer.isCommonWord(text),
-      })
-    : whisperWords;
+  const { tensors, positions } = await encodeAudio(
+    whisper.encoder,
+    { ...audio, samples },
+    whisper.metadata.melBinCount,
+  );
+  const decoder = new TokenDecoder(whisper.decoder, tensors, whisper.metadata);
+  const words = await decodeWords(whisper, decoder, {
+    language,
+    terms,
+    draftWords: ctc?.words,
+    scorer: ctc && createConformerScorer(whisper.tokenizer, ctc),
+  });
   if (words.length === 0) return [];
 
   const durationSec = samples.length / SAMPLE_RATE;
   const anchoredWords =
     (ctc && alignWordsByCtc(words, ctc, levels)) ??
-    (await alignWordsByAttention(whisper, createSequence(), words, { language, durationSec }));
+    (await alignWordsByAttention(whisper, decoder, words, { language, durationSec, positions }));
   return findWordEdges(anchoredWords, levels.total);
 }

@@ -4,6 +4,8 @@ import { calculateMean } from './vectors.ts';
 /** `text` includes adjacent punctuation. `confidence` is from 0 to 1. */
 export interface RecognizedWord {
   text: string;
+  /** As in `Word`: only for a script without word spaces. */
+  hasSpaceBefore?: boolean;
   confidence: number;
 }
 

@@ -1,5 +1,5 @@
 /** Chooses where to cut the audio, from one probability of speech per step. */
-import { SAMPLE_RATE } from '../../../ffmpeg/audio.ts';
+import { SAMPLE_RATE } from '../../../ffmpeg/sample-rate.ts';
 import { calculateMean, findMaximumIndex } from '../vectors.ts';
 
 export const ACTIVITY_STEP_SIZE = 512;
@@ -14,7 +14,8 @@ const PADDING_STEPS = countActivitySteps(0.4);
 /** A longer pause ends the chunk, because Whisper invents text in silence. */
 const MAX_PAUSE_STEPS = countActivitySteps(3);
 /** With the overlap, a chunk stays within the 30 s that Whisper accepts. */
-export const MAX_CHUNK_STEPS = countActivitySteps(25);
+export const MAX_CHUNK_SEC = 25;
+export const MAX_CHUNK_STEPS = countActivitySteps(MAX_CHUNK_SEC);
 const MIN_SPLIT_STEPS = countActivitySteps(17);
 const MIN_OVERLAP_STEPS = countActivitySteps(1.2);
 export const MAX_OVERLAP_STEPS = countActivitySteps(3);

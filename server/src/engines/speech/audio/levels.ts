@@ -1,4 +1,4 @@
-import { SAMPLE_RATE } from '../../../ffmpeg/audio.ts';
+import { SAMPLE_RATE } from '../../../ffmpeg/sample-rate.ts';
 import { calculateMean, sumVectors } from '../vectors.ts';
 import { STEP_SIZE } from './mel-spectrogram.ts';
 

@@ -1,5 +1,5 @@
 import FFT from 'fft.js';
-import { SAMPLE_RATE } from '../../../ffmpeg/audio.ts';
+import { SAMPLE_RATE } from '../../../ffmpeg/sample-rate.ts';
 
 /** Every model analyses windows of 25 ms at steps of 10 ms. */
 export const WINDOW_SIZE = 400;

@@ -1,4 +1,4 @@
-import { SAMPLE_RATE } from '../../../ffmpeg/audio.ts';
+import { SAMPLE_RATE } from '../../../ffmpeg/sample-rate.ts';
 import { scaleVector } from '../vectors.ts';
 import type { TimeSpan } from '../words.ts';
 

@@ -55,11 +55,11 @@ export function findWordEdges(words: readonly AnchoredWord[], levels: Float32Arr
   for (const word of words)
     startsSec.push(Math.max(startsSec.at(-1) ?? 0, findStartSec(word, pauses)));
 
-  return words.map(({ text, confidence, lastSoundSec }, index) => {
+  return words.map(({ lastSoundSec, ...word }, index) => {
     const startSec = startsSec[index];
     const nextStartSec = startsSec.at(index + 1) ?? levels.length * LEVEL_STEP_SEC;
     const pause = pauses.find((span) => span.startSec > startSec && span.endSec > lastSoundSec);
     const endSec = Math.min(nextStartSec, pause?.startSec ?? Infinity, lastSoundSec + MAX_TAIL_SEC);
-    return { text, confidence, startSec, endSec: Math.max(startSec, endSec) };
+    return { ...word, startSec, endSec: Math.max(startSec, endSec) };
   });
 }

@@ -3,6 +3,7 @@ import type { ConformerModel } from '../model-loading.ts';
 import { findMaximumIndex, splitRows } from '../vectors.ts';
 import { splitIntoGroups, type RecognizedWord } from '../words.ts';
 import type { CtcVocabulary } from './ctc-vocabulary.ts';
+import { SpellingLattice, type StepRange } from './spelling-lattice.ts';
 
 const WORD_PATTERN = /^[a-z]+(?:'[a-z]+)*$/i;
 /** Other strings of one or two letters are fragments of a word that was cut off or misheard. */
@@ -11,19 +12,15 @@ const SHORT_WORDS = new Set(
 );
 const FILLER_PATTERN = /^(?:u[hm]+|[ae]h|erm?|h?m+|huh)$/;
 
-/** The first and last steps at which a word's tokens are emitted. */
-export interface StepRange {
-  firstStep: number;
-  lastStep: number;
-}
-
-export interface CtcWord extends RecognizedWord, StepRange {}
+interface CtcWord extends RecognizedWord, StepRange {}
 
 export interface CtcHypothesis {
-  words: CtcWord[];
+  /** Without fillers. */
+  words: RecognizedWord[];
   /** The log-probability of each token, in one row per 40 ms. */
   emissions: Float32Array[];
   vocabulary: CtcVocabulary;
+  lattice: SpellingLattice;
 }
 
 function isWord(text: string): boolean {
@@ -31,11 +28,8 @@ function isWord(text: string): boolean {
   return WORD_PATTERN.test(text) && !FILLER_PATTERN.test(text) && !isFragment;
 }
 
-/** Greedy CTC decoding. There are no fillers, no punctuation and no capitals except in "I". */
-export function decodeEmissions(
-  emissions: readonly Float32Array[],
-  vocabulary: CtcVocabulary,
-): CtcWord[] {
+/** Greedy CTC decoding. There is no punctuation, and no capital except in "I". */
+function decodeEmissions(emissions: readonly Float32Array[], vocabulary: CtcVocabulary): CtcWord[] {
   const steps = emissions.map((row, step) => {
     const token = findMaximumIndex(row);
     return { step, token, probability: Math.exp(row[token]) };
@@ -44,18 +38,30 @@ export function decodeEmissions(
     steps,
     (step, previous) => step.token !== previous.token,
   ).filter(([{ token }]) => token !== vocabulary.blankToken);
-  return splitIntoGroups(tokenRuns, ([{ token }]) => vocabulary.startsWord(token))
-    .map((runs) => {
-      const wordSteps = runs.flat();
-      const runProbabilities = runs.map((run) => Math.max(...run.map((step) => step.probability)));
-      return {
-        text: vocabulary.decodeTokens(runs.map(([{ token }]) => token)).replace(/^i\b/, 'I'),
-        confidence: Math.min(...runProbabilities),
-        firstStep: wordSteps[0].step,
-        lastStep: wordSteps[wordSteps.length - 1].step,
-      };
-    })
-    .filter(({ text }) => isWord(text));
+  return splitIntoGroups(tokenRuns, ([{ token }]) => vocabulary.startsWord(token)).map((runs) => {
+    const wordSteps = runs.flat();
+    const runProbabilities = runs.map((run) => Math.max(...run.map((step) => step.probability)));
+    return {
+      text: vocabulary.decodeTokens(runs.map(([{ token }]) => token)).replace(/^i\b/, 'I'),
+      confidence: Math.min(...runProbabilities),
+      firstStep: wordSteps[0].step,
+      lastStep: wordSteps[wordSteps.length - 1].step,
+    };
+  });
+}
+
+export function createCtcHypothesis(
+  emissions: Float32Array[],
+  vocabulary: CtcVocabulary,
+): CtcHypothesis {
+  const words = decodeEmissions(emissions, vocabulary);
+  const fillers = words.filter(({ text }) => !isWord(text));
+  return {
+    words: words.filter(({ text }) => isWord(text)),
+    emissions,
+    vocabulary,
+    lattice: new SpellingLattice(emissions, vocabulary, fillers),
+  };
 }
 
 export async function runConformer(
@@ -64,5 +70,5 @@ export async function runConformer(
 ): Promise<CtcHypothesis> {
   const { logProbabilities } = await session.run({ features });
   const emissions = splitRows(logProbabilities.data as Float32Array, vocabulary.blankToken + 1);
-  return { words: decodeEmissions(emissions, vocabulary), emissions, vocabulary };
+  return createCtcHypothesis(emissions, vocabulary);
 }

@@ -1,14 +1,14 @@
 import type { SoundLevels } from '../audio/levels.ts';
 import type { AnchoredWord } from '../audio/word-edges.ts';
-import type { RecognizedWord } from '../words.ts';
+import { splitIntoGroups, type RecognizedWord } from '../words.ts';
 import {
   refineStartAfterPause,
   refineWordBoundary,
   startsWithVowel,
 } from './boundary-refinement.ts';
 import type { CtcHypothesis } from './conformer.ts';
-import { WILDCARD_TOKEN } from './ctc-vocabulary.ts';
-import { alignTokens } from './viterbi.ts';
+import { spellText, WILDCARD } from './ctc-vocabulary.ts';
+import type { AlignedPiece } from './spelling-lattice.ts';
 
 const CTC_STEP_SEC = 0.04;
 /** In continuous speech, the Conformer emits a token at least this often. */
@@ -30,13 +30,13 @@ function getEmissionDelaySec(letters: string): number {
   return BRIEF_CONSONANT_PATTERN.test(letters) ? BRIEF_CONSONANT_DELAY_SEC : CONSONANT_DELAY_SEC;
 }
 
-/** Estimates when the sound of `token`, which the Conformer emitted at `step`, starts. */
+/** Estimates when the sound of `piece`, which the Conformer emitted at `step`, starts. */
 function estimateOnsetSec(
   { emissions, vocabulary }: CtcHypothesis,
-  token: number,
-  step: number,
+  { piece, step }: AlignedPiece,
 ): number {
-  if (token === WILDCARD_TOKEN) return step * CTC_STEP_SEC - CONSONANT_DELAY_SEC;
+  const token = vocabulary.findToken(piece);
+  if (token === undefined) return step * CTC_STEP_SEC - CONSONANT_DELAY_SEC;
 
   const hasBothNeighbors = step > 0 && step < emissions.length - 1;
   const skew = hasBothNeighbors ? emissions[step + 1][token] - emissions[step - 1][token] : 0;
@@ -53,22 +53,24 @@ export function alignWordsByCtc(
   ctc: CtcHypothesis,
   levels: SoundLevels,
 ): AnchoredWord[] | null {
-  const wordTokens = words.map(({ text }) => ctc.vocabulary.encodeWord(text));
-  const alignment = alignTokens(ctc.emissions, wordTokens.flat(), ctc.vocabulary.blankToken);
-  if (!alignment) return null;
+  const spellings = words.map(({ text }) => spellText(text) || WILDCARD);
+  const pieces = ctc.lattice.alignPieces(spellings.join(''));
+  if (!pieces) return null;
 
-  const { tokenRanges } = alignment;
-  let tokenIndex = 0;
+  const wordIndexes = spellings.flatMap((spelling, index) => Array.from(spelling, () => index));
+  const piecesByWord = splitIntoGroups(
+    pieces,
+    (piece, previous) => wordIndexes[piece.lastIndex] !== wordIndexes[previous.lastIndex],
+  );
+  const lastSteps = piecesByWord.map((wordPieces) => wordPieces[wordPieces.length - 1].step);
   return words.map((word, index) => {
-    const { firstStep } = tokenRanges[tokenIndex];
+    const [firstPiece] = piecesByWord[index];
     const followsPause =
-      index === 0 || firstStep - tokenRanges[tokenIndex - 1].lastStep > MAX_TOKEN_INTERVAL_STEPS;
-    const onsetSec = estimateOnsetSec(ctc, wordTokens[index][0], firstStep);
+      index === 0 || firstPiece.step - lastSteps[index - 1] > MAX_TOKEN_INTERVAL_STEPS;
+    const onsetSec = estimateOnsetSec(ctc, firstPiece);
     const startSec = followsPause
       ? refineStartAfterPause(onsetSec, levels)
       : refineWordBoundary(onsetSec, words[index - 1].text, word.text, levels);
-
-    tokenIndex += wordTokens[index].length;
-    return { ...word, startSec, lastSoundSec: tokenRanges[tokenIndex - 1].lastStep * CTC_STEP_SEC };
+    return { ...word, startSec, lastSoundSec: lastSteps[index] * CTC_STEP_SEC };
   });
 }

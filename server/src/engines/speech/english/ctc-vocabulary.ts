@@ -1,13 +1,28 @@
-const WORD_START_MARK = '▁';
+export const WORD_START_MARK = '▁';
+/** Spells a word whose pronunciation is unknown, such as a number. It matches any run of tokens. */
+export const WILDCARD = `${WORD_START_MARK}*`;
 
-/** Stands for speech of unknown spelling, such as a number. It matches any run of tokens. */
-export const WILDCARD_TOKEN = -1;
+/** Numbers, symbols, acronyms, titles and other alphabets, which the Conformer would spell out. */
+const WRITTEN_FORM_PATTERN =
+  /[\p{N}\p{Sc}&]|\p{Lu}\.?\p{Lu}|\b(?:Mr|Mrs|Ms|Dr|St)\b|(?![a-zA-Z])\p{L}/u;
+
+function spellWord(text: string): string {
+  if (WRITTEN_FORM_PATTERN.test(text)) return WILDCARD;
+  const parts = text.toLowerCase().match(/[a-z]+(?:'[a-z]+)*/g) ?? [];
+  return parts.map((part) => WORD_START_MARK + part).join('');
+}
+
+/** Returns `text` in the Conformer's alphabet: "Pay $5, Zoë." becomes "▁pay▁*▁zoe". */
+export function spellText(text: string): string {
+  return text.normalize('NFD').replace(/\p{M}/gu, '').split(/[\s-]/).map(spellWord).join('');
+}
 
 /** The Conformer's SentencePiece vocabulary: lower-case letters and the apostrophe. */
 export class CtcVocabulary {
   readonly blankToken: number;
   private readonly pieces: string[];
   private readonly tokenByPiece: Map<string, number>;
+  private readonly tokensByPrefix = new Map<string, number[]>();
 
   /** Each line of `tokenFileText` is a piece and its id, in id order. The last is the blank. */
   constructor(tokenFileText: string) {
@@ -17,6 +32,20 @@ export class CtcVocabulary {
       .map((line) => line.split(' ')[0]);
     this.tokenByPiece = new Map(this.pieces.map((piece, token) => [piece, token]));
     this.blankToken = this.pieces.length - 1;
+    for (const [token, piece] of this.pieces.entries()) {
+      for (let length = 1; length <= piece.length; length++) {
+        const prefix = piece.slice(0, length);
+        this.tokensByPrefix.set(prefix, [...this.listTokensWithPrefix(prefix), token]);
+      }
+    }
+  }
+
+  findToken(piece: string): number | undefined {
+    return this.tokenByPiece.get(piece);
+  }
+
+  listTokensWithPrefix(prefix: string): readonly number[] {
+    return this.tokensByPrefix.get(prefix) ?? [];
   }
 
   startsWord(token: number): boolean {
@@ -25,32 +54,5 @@ export class CtcVocabulary {
 
   decodeTokens(tokens: readonly number[]): string {
     return tokens.map((token) => this.pieces[token].replace(WORD_START_MARK, '')).join('');
-  }
-
-  /**
-   * Returns the tokens of a word, or the wildcard if it cannot be spelled. Ids are in order of
-   * frequency, so by Zipf's law the lowest sum of their logarithms is the likeliest segmentation.
-   */
-  encodeWord(text: string): number[] {
-    const parts = text
-      .normalize('NFD')
-      .replace(/\p{M}/gu, '')
-      .toLowerCase()
-      .match(/[\p{L}\p{N}]+(?:'\p{L}+)*/gu);
-    if (!parts) return [WILDCARD_TOKEN];
-
-    const spelling = parts.map((part) => WORD_START_MARK + part).join('');
-    const bestByLength = new Map([[0, { tokens: [] as number[], cost: 0 }]]);
-    for (let endIndex = 1; endIndex <= spelling.length; endIndex++) {
-      for (const [startIndex, prefix] of [...bestByLength]) {
-        const token = this.tokenByPiece.get(spelling.slice(startIndex, endIndex));
-        if (token === undefined) continue;
-        const cost = prefix.cost + Math.log((token + 1) * Math.log(this.pieces.length));
-        if (cost < (bestByLength.get(endIndex)?.cost ?? Infinity)) {
-          bestByLength.set(endIndex, { tokens: [...prefix.tokens, token], cost });
-        }
-      }
-    }
-    return bestByLength.get(spelling.length)?.tokens ?? [WILDCARD_TOKEN];
   }
 }

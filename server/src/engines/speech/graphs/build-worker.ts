@@ -10,6 +10,7 @@ import { buildDecoderGraph } from './decoder-graph.ts';
 import { buildEncoderGraph } from './encoder-graph.ts';
 import { PublishedModel } from './published-model.ts';
 import { verifyGraphs } from './self-test.ts';
+import { buildVoiceActivityGraph } from './voice-activity-graph.ts';
 
 async function writeGraphs(files: ModelFiles): Promise<void> {
   const outputPaths = getGraphPaths(files.graphDirectory);
@@ -22,6 +23,10 @@ async function writeGraphs(files: ModelFiles): Promise<void> {
     buildDecoderGraph(new PublishedModel(files.whisperDecoder), metadata),
   );
   await writeFile(outputPaths.conformer, buildConformerGraph(new PublishedModel(files.conformer)));
+  await writeFile(
+    outputPaths.voiceActivity,
+    buildVoiceActivityGraph(new PublishedModel(files.voiceActivity)),
+  );
 }
 
 /** Creates `files.graphDirectory` atomically, and only if the graphs pass the self-test. */

@@ -4,11 +4,16 @@ import { join } from 'node:path';
 import type { ModelPaths } from '../settings.ts';
 
 /** Increase this after any change to the graphs, so that cached ones are not reused. */
-const GRAPH_VERSION = 1;
+const GRAPH_VERSION = 2;
 
 /** Returns a directory whose name changes with `GRAPH_VERSION` and with the published files. */
 export function getGraphDirectory(cacheDirectory: string, paths: ModelPaths): string {
-  const fingerprints = [paths.whisperEncoder, paths.whisperDecoder, paths.conformer].map((path) => {
+  const fingerprints = [
+    paths.whisperEncoder,
+    paths.whisperDecoder,
+    paths.conformer,
+    paths.voiceActivity,
+  ].map((path) => {
     const { size, mtimeMs } = statSync(path);
     return `${size}:${mtimeMs}`;
   });
@@ -18,11 +23,12 @@ export function getGraphDirectory(cacheDirectory: string, paths: ModelPaths): st
 
 export function getGraphPaths(
   graphDirectory: string,
-): Record<'encoder' | 'decoder' | 'metadata' | 'conformer', string> {
+): Record<'encoder' | 'decoder' | 'metadata' | 'conformer' | 'voiceActivity', string> {
   return {
     encoder: join(graphDirectory, 'encoder.onnx'),
     decoder: join(graphDirectory, 'decoder.onnx'),
     metadata: join(graphDirectory, 'metadata.json'),
     conformer: join(graphDirectory, 'conformer.onnx'),
+    voiceActivity: join(graphDirectory, 'voice-activity.onnx'),
   };
 }

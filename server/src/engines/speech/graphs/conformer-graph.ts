@@ -77,14 +77,7 @@ function addHalfFeedForward(graph: LayerBuilder, input: string, modulePath: stri
 }
 
 function addGatedLinearUnit(graph: LayerBuilder, channels: string): string {
-  const [values, gates] = [0, CONFORMER_WIDTH].map((start) =>
-    graph.addNode('Slice', [
-      channels,
-      graph.addIntegers([start]),
-      graph.addIntegers([start + CONFORMER_WIDTH]),
-      graph.addIntegers([1]),
-    ]),
-  );
+  const [values, gates] = graph.addSplit(channels, 2);
   return graph.addNode('Mul', [values, graph.addNode('Sigmoid', [gates])]);
 }
 

@@ -1,3 +1,4 @@
+import { getCacheEntrySize } from '../whisper/decoder.ts';
 import type { WhisperMetadata } from '../whisper/metadata.ts';
 import { FLOAT, INT32, INT64 } from './graph-builder.ts';
 import { getModulePath, type PublishedModel } from './published-model.ts';
@@ -19,41 +20,17 @@ function addAttentionContext(graph: WhisperBuilder, weights: string, values: str
   return graph.addReshape(graph.addTranspose(context, [1, 0, 2]), [0, -1]);
 }
 
-/** Appends `newEntries` to the first `pastCount` entries of a cache input, along `axis`. */
-function addCacheUpdate(
+/** `keys` and `values` are `[tokens, width]`, for the past tokens and then the new ones. */
+function addSelfAttention(
   graph: WhisperBuilder,
-  cache: string,
-  newEntries: string,
-  axis: number,
+  input: string,
+  layerIndex: number,
+  [keys, values]: string[],
 ): string {
-  const keptEntries = graph.addNode('Slice', [
-    cache,
-    graph.addIntegers([0]),
-    'pastCount',
-    graph.addIntegers([axis]),
-  ]);
-  return graph.addNode('Concat', [keptEntries, newEntries], { axis });
-}
-
-function addSelfAttention(graph: WhisperBuilder, input: string, layerIndex: number): string {
-  const { decoderHeadCount: headCount, decoderHeadSize: headSize } = graph.metadata;
-  const pastKeys = graph.addInput(`pastKeys${layerIndex}`, FLOAT, [headCount, headSize, 'past']);
-  const newKeys = graph.addLinear(input, getModulePath('key', layerIndex));
-  const keys = addCacheUpdate(graph, pastKeys, graph.addTransposedHeadSplit(newKeys), 2);
-  graph.addOutput(`keys${layerIndex}`, keys);
-
-  const pastValues = graph.addInput(`pastValues${layerIndex}`, FLOAT, [
-    headCount,
-    'past',
-    headSize,
-  ]);
-  const newValues = graph.addLinear(input, getModulePath('value', layerIndex));
-  const values = addCacheUpdate(graph, pastValues, graph.addHeadSplit(newValues), 1);
-  graph.addOutput(`values${layerIndex}`, values);
-
   const queries = graph.addLinear(input, getModulePath('query', 2 * layerIndex));
-  const scores = graph.addNode('Add', [addAttentionScores(graph, queries, keys), 'causalMask']);
-  const context = addAttentionContext(graph, graph.addNode('Softmax', [scores]), values);
+  const scores = addAttentionScores(graph, queries, graph.addTransposedHeadSplit(keys));
+  const weights = graph.addNode('Softmax', [graph.addNode('Add', [scores, 'attentionMask'])]);
+  const context = addAttentionContext(graph, weights, graph.addHeadSplit(values));
   return graph.addLinear(context, getModulePath('out', 2 * layerIndex));
 }
 
@@ -63,7 +40,8 @@ function addCrossAttention(graph: WhisperBuilder, input: string, layerIndex: num
   const values = graph.addInput(`crossValues${layerIndex}`, FLOAT, [headCount, 'audio', headSize]);
 
   const queries = graph.addLinear(input, getModulePath('query', 2 * layerIndex + 1));
-  const weights = graph.addNode('Softmax', [addAttentionScores(graph, queries, keys)]);
+  const scores = graph.addNode('Add', [addAttentionScores(graph, queries, keys), 'logWeights']);
+  const weights = graph.addNode('Softmax', [scores]);
   graph.addOutput(`crossAttention${layerIndex}`, weights);
   const context = addAttentionContext(graph, weights, values);
   return graph.addLinear(context, getModulePath('out', 2 * layerIndex + 1));
@@ -74,24 +52,48 @@ function addFeedForward(graph: WhisperBuilder, input: string, layerIndex: number
   return graph.addFeedForward(input, expansionPath, getModulePath('mlp/mlp.2', layerIndex));
 }
 
-const RESIDUAL_BLOCKS = [
-  { layerNormName: 'attn_ln', addBlock: addSelfAttention },
-  { layerNormName: 'cross_attn_ln', addBlock: addCrossAttention },
-  { layerNormName: 'mlp_ln', addBlock: addFeedForward },
-];
+/** `pastEntries` and `newEntries` are each the layer's self-attention keys and values. */
+function addDecoderLayer(
+  graph: WhisperBuilder,
+  input: string,
+  layerIndex: number,
+  pastEntries: string[],
+): { output: string; newEntries: string[] } {
+  const addNorm = (value: string, name: string): string =>
+    graph.addLayerNorm(value, `textDecoder.blocks.${layerIndex}.${name}`);
+
+  const normalized = addNorm(input, 'attn_ln');
+  const newEntries = ['key', 'value'].map((name) =>
+    graph.addLinear(normalized, getModulePath(name, layerIndex)),
+  );
+  const entries = newEntries.map((entry, index) =>
+    graph.addNode('Concat', [pastEntries[index], entry], { axis: 0 }),
+  );
+
+  const selfAttention = addSelfAttention(graph, normalized, layerIndex, entries);
+  const withText = graph.addNode('Add', [input, selfAttention]);
+  const crossAttention = addCrossAttention(graph, addNorm(withText, 'cross_attn_ln'), layerIndex);
+  const withAudio = graph.addNode('Add', [withText, crossAttention]);
+  const feedForward = addFeedForward(graph, addNorm(withAudio, 'mlp_ln'), layerIndex);
+  return { output: graph.addNode('Add', [withAudio, feedForward]), newEntries };
+}
 
 /**
- * Builds Whisper's decoder with one growing cache per layer N. `DecoderSequence` supplies its
- * inputs. Its outputs are `logits` for the tokens at `logitIndexes`, `keysN`, `valuesN` and
- * `crossAttentionN`.
+ * Builds Whisper's decoder for any number of new tokens. `TokenDecoder` supplies its inputs. Its
+ * outputs are the likeliest `candidates` and their `logits` after the tokens at `logitIndexes`, the
+ * `cacheEntries` of the new tokens, and `crossAttentionN` for each layer N.
  */
 export function buildDecoderGraph(source: PublishedModel, metadata: WhisperMetadata): Uint8Array {
   const graph = new WhisperBuilder(source, metadata);
   const tokens = graph.addInput('tokens', INT32, ['new']);
   const positions = graph.addInput('positions', INT32, ['new']);
   const logitIndexes = graph.addInput('logitIndexes', INT32, ['predicted']);
-  graph.addInput('pastCount', INT64, [1]);
-  graph.addInput('causalMask', FLOAT, ['new', 'total']);
+  graph.addInput('logWeights', FLOAT, ['audio']);
+  graph.addInput('attentionMask', FLOAT, ['new', 'total']);
+  const pastEntries = graph.addSplit(
+    graph.addInput('pastEntries', FLOAT, ['past', getCacheEntrySize(metadata)]),
+    2 * metadata.decoderLayerCount,
+  );
 
   const table = addEmbeddingTable(
     graph,
@@ -103,18 +105,23 @@ export function buildDecoderGraph(source: PublishedModel, metadata: WhisperMetad
     graph.addNode('Gather', [positionTable, positions]),
   ]);
 
+  const newEntries: string[] = [];
   for (let layerIndex = 0; layerIndex < metadata.decoderLayerCount; layerIndex++) {
-    for (const { layerNormName, addBlock } of RESIDUAL_BLOCKS) {
-      const normalized = graph.addLayerNorm(
-        state,
-        `textDecoder.blocks.${layerIndex}.${layerNormName}`,
-      );
-      state = graph.addNode('Add', [state, addBlock(graph, normalized, layerIndex)]);
-    }
+    const layerEntries = pastEntries.slice(2 * layerIndex, 2 * layerIndex + 2);
+    const layer = addDecoderLayer(graph, state, layerIndex, layerEntries);
+    state = layer.output;
+    newEntries.push(...layer.newEntries);
   }
+  graph.addOutput('cacheEntries', graph.addNode('Concat', newEntries, { axis: 1 }));
 
   const selectedStates = graph.addNode('Gather', [state, logitIndexes]);
   const normalized = graph.addLayerNorm(selectedStates, 'textDecoder.ln');
-  graph.addOutput('logits', addOutputProjection(graph, table, normalized));
+  const [logits, candidates] = graph.addMultiOutputNode(
+    'TopK',
+    [addOutputProjection(graph, table, normalized), graph.addInput('candidateCount', INT64, [1])],
+    2,
+  );
+  graph.addOutput('logits', logits);
+  graph.addOutput('candidates', candidates, INT64);
   return graph.serializeModel();
 }

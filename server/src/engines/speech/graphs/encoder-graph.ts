@@ -1,5 +1,5 @@
 import type { WhisperMetadata } from '../whisper/metadata.ts';
-import { FLOAT } from './graph-builder.ts';
+import { FLOAT, INT32 } from './graph-builder.ts';
 import { getModulePath, type PublishedModel } from './published-model.ts';
 import { WhisperBuilder } from './whisper-builder.ts';
 
@@ -16,14 +16,36 @@ function addConvolution(
   return graph.addNode('Gelu', [output]);
 }
 
-function addAudioEmbedding(graph: WhisperBuilder, mel: string): string {
+/** Returns `[positions, width]`. */
+function addAudioEmbedding(graph: WhisperBuilder): string {
+  const mel = graph.addInput('mel', FLOAT, [1, graph.metadata.melBinCount, 'steps']);
+  const featureIndexes = graph.addInput('featureIndexes', INT32, ['audio']);
+  const positions = graph.addInput('positions', INT32, ['audio']);
+
   const convolved = addConvolution(graph, addConvolution(graph, mel, 'conv1', 1), 'conv2', 2);
-  const positionEmbedding = graph.addNode('Slice', [
-    graph.copyInitializer('audioEncoder.positional_embedding'),
-    graph.addIntegers([0]),
-    graph.addNode('Shape', [convolved], { start: 2 }),
+  const features = graph.addNode('Squeeze', [convolved, graph.addIntegers([0])]);
+  const positionTable = graph.copyInitializer('audioEncoder.positional_embedding');
+  return graph.addNode('Add', [
+    graph.addNode('Gather', [graph.addTranspose(features, [1, 0]), featureIndexes]),
+    graph.addNode('Gather', [positionTable, positions]),
   ]);
-  return graph.addNode('Add', [graph.addTranspose(convolved, [0, 2, 1]), positionEmbedding]);
+}
+
+/** One head's scores fit in the CPU's cache, so this is faster than a biased MultiHeadAttention. */
+function addSelfAttention(graph: WhisperBuilder, input: string, modulePath: string): string {
+  const { encoderHeadCount, encoderHeadSize } = graph.metadata;
+  const addProjection = (name: string): string => graph.addLinear(input, `${modulePath}/${name}`);
+  const [queries, keys, values] = [
+    graph.addNode('Mul', [addProjection('query'), graph.addScalar(encoderHeadSize ** -0.5)]),
+    addProjection('key'),
+    addProjection('value'),
+  ].map((projection) => graph.addSplit(projection, encoderHeadCount));
+
+  const heads = queries.map((query, head) => {
+    const scores = graph.addNode('Gemm', [query, keys[head], 'logWeights'], { transB: 1 });
+    return graph.addNode('MatMul', [graph.addNode('Softmax', [scores]), values[head]]);
+  });
+  return graph.addLinear(graph.addNode('Concat', heads, { axis: 1 }), `${modulePath}/out`);
 }
 
 function addEncoderLayer(graph: WhisperBuilder, input: string, layerIndex: number): string {
@@ -31,16 +53,9 @@ function addEncoderLayer(graph: WhisperBuilder, input: string, layerIndex: numbe
   const parameterPrefix = `audioEncoder.blocks.${layerIndex}`;
 
   const normalized = graph.addLayerNorm(input, `${parameterPrefix}.attn_ln`);
-  const attention = graph.addNode(
-    'MultiHeadAttention',
-    ['query', 'key', 'value'].map((name) =>
-      graph.addLinear(normalized, `${modulePath}/attn/${name}`),
-    ),
-    { num_heads: graph.metadata.encoderHeadCount },
-  );
   const attended = graph.addNode('Add', [
     input,
-    graph.addLinear(attention, `${modulePath}/attn/out`),
+    addSelfAttention(graph, normalized, `${modulePath}/attn`),
   ]);
 
   const feedForward = graph.addFeedForward(
@@ -52,19 +67,19 @@ function addEncoderLayer(graph: WhisperBuilder, input: string, layerIndex: numbe
 }
 
 /**
- * Builds Whisper's encoder with fused attention. Its input is `mel`. Its outputs, `crossKeysN` and
- * `crossValuesN` for each decoder layer N, are in the layout that the decoder multiplies.
+ * Builds Whisper's encoder for a weighted selection of positions. `runEncoder` supplies its inputs.
+ * Its outputs, `crossKeysN` and `crossValuesN` for each decoder layer N, are in the layout that the
+ * decoder multiplies.
  */
 export function buildEncoderGraph(source: PublishedModel, metadata: WhisperMetadata): Uint8Array {
   const graph = new WhisperBuilder(source, metadata);
-  const mel = graph.addInput('mel', FLOAT, [1, metadata.melBinCount, 'stepCount']);
+  graph.addInput('logWeights', FLOAT, ['audio']);
 
-  let state = addAudioEmbedding(graph, mel);
+  let state = addAudioEmbedding(graph);
   for (let layerIndex = 0; layerIndex < metadata.encoderLayerCount; layerIndex++) {
     state = addEncoderLayer(graph, state, layerIndex);
   }
-  const normalized = graph.addLayerNorm(state, 'audioEncoder.ln_post');
-  const audio = graph.addNode('Squeeze', [normalized, graph.addIntegers([0])]);
+  const audio = graph.addLayerNorm(state, 'audioEncoder.ln_post');
 
   for (let layerIndex = 0; layerIndex < metadata.decoderLayerCount; layerIndex++) {
     const keys = graph.addLinear(audio, getModulePath('key', layerIndex));

@@ -12,7 +12,7 @@ const OPERATOR_SETS = [
 const MICROSOFT_OPERATORS = new Set(['DynamicQuantizeMatMul', 'MultiHeadAttention']);
 
 type TensorData = Float32Array | Uint8Array | BigInt64Array;
-export type Attributes = Record<string, number | number[]>;
+export type Attributes = Record<string, number | number[] | string>;
 
 function getDataType(data: TensorData): onnx.TensorProto.DataType {
   if (data instanceof Float32Array) return FLOAT;
@@ -20,11 +20,11 @@ function getDataType(data: TensorData): onnx.TensorProto.DataType {
 }
 
 function encodeAttributes(attributes: Attributes): onnx.IAttributeProto[] {
-  return Object.entries(attributes).map(([name, value]) =>
-    Array.isArray(value)
-      ? { name, type: AttributeProto.AttributeType.INTS, ints: value }
-      : { name, type: AttributeProto.AttributeType.INT, i: value },
-  );
+  const { INT, INTS, STRING } = AttributeProto.AttributeType;
+  return Object.entries(attributes).map(([name, value]) => {
+    if (typeof value === 'string') return { name, type: STRING, s: Buffer.from(value) };
+    return Array.isArray(value) ? { name, type: INTS, ints: value } : { name, type: INT, i: value };
+  });
 }
 
 /** Assembles an ONNX graph. A value is identified by its name, which each `add` method returns. */
@@ -43,9 +43,9 @@ export class GraphBuilder {
     return name;
   }
 
-  addOutput(name: string, value: string): void {
+  addOutput(name: string, value: string, elemType = FLOAT): void {
     this.nodes.push({ opType: 'Identity', input: [value], output: [name] });
-    this.outputs.push({ name, type: { tensorType: { elemType: FLOAT } } });
+    this.outputs.push({ name, type: { tensorType: { elemType } } });
   }
 
   addInitializer(tensor: onnx.ITensorProto): string {
@@ -68,15 +68,27 @@ export class GraphBuilder {
   }
 
   addNode(opType: string, inputs: string[], attributes: Attributes = {}): string {
-    const outputName = `${opType}${this.nodes.length}`;
+    return this.addMultiOutputNode(opType, inputs, 1, attributes)[0];
+  }
+
+  addMultiOutputNode(
+    opType: string,
+    inputs: string[],
+    outputCount: number,
+    attributes: Attributes = {},
+  ): string[] {
+    const outputs = Array.from(
+      { length: outputCount },
+      (_, index) => `${opType}${this.nodes.length}.${index}`,
+    );
     this.nodes.push({
       opType,
       domain: MICROSOFT_OPERATORS.has(opType) ? MICROSOFT_DOMAIN : '',
       input: inputs,
-      output: [outputName],
+      output: outputs,
       attribute: encodeAttributes(attributes),
     });
-    return outputName;
+    return outputs;
   }
 
   addReshape(value: string, shape: number[]): string {
@@ -85,6 +97,14 @@ export class GraphBuilder {
 
   addTranspose(value: string, permutation: number[]): string {
     return this.addNode('Transpose', [value], { perm: permutation });
+  }
+
+  /** Splits axis 1 of `value` into `partCount` equal parts. */
+  addSplit(value: string, partCount: number): string[] {
+    return this.addMultiOutputNode('Split', [value], partCount, {
+      axis: 1,
+      num_outputs: partCount,
+    });
   }
 
   serializeModel(): Uint8Array {

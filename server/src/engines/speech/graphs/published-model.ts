@@ -14,6 +14,12 @@ export function readFloats(tensor: onnx.ITensorProto): Float32Array {
   return new Float32Array(new Uint8Array(tensor.rawData).buffer);
 }
 
+/** Includes those of subgraphs, such as the branches of an `If` node. */
+function listInitializers(graph?: onnx.IGraphProto | null): onnx.ITensorProto[] {
+  const attributes = graph?.node?.flatMap((node) => node.attribute ?? []) ?? [];
+  return [...(graph?.initializer ?? []), ...attributes.flatMap(({ g }) => listInitializers(g))];
+}
+
 /** Read access to the weights of an ONNX file as its publisher exported it. */
 export class PublishedModel {
   readonly metadata: Record<string, string>;
@@ -25,7 +31,9 @@ export class PublishedModel {
     this.metadata = Object.fromEntries(
       metadataProps.map(({ key, value }) => [key ?? '', value ?? '']),
     );
-    this.initializerByName = new Map(graph?.initializer?.map((tensor) => [tensor.name, tensor]));
+    this.initializerByName = new Map(
+      listInitializers(graph).map((tensor) => [tensor.name, tensor]),
+    );
     this.inputsByNodeName = new Map(graph?.node?.map((node) => [node.name, node.input ?? []]));
   }
 

@@ -1,19 +1,25 @@
 /** Compares each rebuilt graph's output with the published graph's, on a synthetic signal. */
 import { Tensor, type InferenceSession } from 'onnxruntime-node';
-import { SAMPLE_RATE } from '../../../ffmpeg/audio.ts';
+import { SAMPLE_RATE } from '../../../ffmpeg/sample-rate.ts';
 import {
   computeConformerFeatures,
   computeEmphasizedSpectrogram,
   computeWhisperFeatures,
 } from '../audio/features.ts';
+import { ACTIVITY_WINDOW_SIZE, createActivityWindows } from '../audio/voice-activity.ts';
 import { createSession, loadWhisper, type ModelFiles } from '../model-loading.ts';
-import { calculateNorm, scaleVector, subtractMean, sumVectors } from '../vectors.ts';
-import { DecoderSequence } from '../whisper/decoder.ts';
+import { calculateNorm, scaleVector, splitRows, subtractMean, sumVectors } from '../vectors.ts';
+import { TokenDecoder } from '../whisper/decoder.ts';
+import { POSITION_SEC } from '../whisper/encoder-positions.ts';
+import { runEncoder } from '../whisper/encoder.ts';
 import type { WhisperMetadata } from '../whisper/metadata.ts';
 import { listTaskTokens } from '../whisper/text-decoding.ts';
 import { getGraphPaths } from './cache.ts';
+import { ACTIVITY_STATE_SIZE } from './voice-activity-graph.ts';
 
 const TEST_SIGNAL_SEC = 3;
+/** Almost the whole vocabulary. */
+const CANDIDATE_COUNT = 50_000;
 const TEST_TEXT = ' The quick brown fox jumps over';
 /** The two graphs round their activations to 8 bits at different points. */
 const MAX_RELATIVE_ERROR = 0.25;
@@ -27,11 +33,16 @@ function createTestSignal(): Float32Array {
   });
 }
 
+/** Optimising a graph takes longer than the few runs of a self-test. */
+function createUnoptimizedSession(modelPath: string): Promise<InferenceSession> {
+  return createSession(modelPath, { graphOptimizationLevel: 'disabled' });
+}
+
 async function runOnce(
   modelPath: string,
   inputs: InferenceSession.FeedsType,
 ): Promise<InferenceSession.ReturnType> {
-  const session = await createSession(modelPath);
+  const session = await createUnoptimizedSession(modelPath);
   try {
     return await session.run(inputs);
   } finally {
@@ -55,7 +66,7 @@ async function runPublishedWhisper(
     width,
   ]);
   const encoderOutputs = await runOnce(files.whisperEncoder, { mel });
-  const decoder = await createSession(files.whisperDecoder);
+  const decoder = await createUnoptimizedSession(files.whisperDecoder);
 
   let outputs: InferenceSession.ReturnType = {
     out_n_layer_self_k_cache: emptyCache,
@@ -93,19 +104,24 @@ async function verifyWhisper(files: ModelFiles): Promise<void> {
   const { metadata, tokenizer, encoder, decoder } = await loadWhisper(files);
   const mel = computeWhisperFeatures(createTestSignal(), metadata.melBinCount);
   const taskTokens = listTaskTokens(metadata, 'en');
-  const textTokens = tokenizer.encodeText(TEST_TEXT);
+  const tokens = [...taskTokens, ...tokenizer.encodeText(TEST_TEXT)];
 
-  // Two passes exercise both the cache and the causal mask.
-  const sequence = new DecoderSequence(decoder, await encoder.run({ mel }), metadata);
-  await sequence.appendTokens(taskTokens, 1);
-  const [actualLogits] = await sequence.appendTokens(textTokens, 1);
+  const indexes = Array.from({ length: TEST_SIGNAL_SEC / POSITION_SEC }, (_, index) => index);
+  const positions = indexes.map((position) => ({ position, weight: 1 }));
+  const { tensors } = await runEncoder(encoder, mel, positions, indexes);
+
+  // Two passes exercise both the cache and the attention mask.
+  const tokenDecoder = new TokenDecoder(decoder, tensors, metadata, CANDIDATE_COUNT);
+  await tokenDecoder.predictTokens([{ tokens: taskTokens }]);
+  const [candidates] = await tokenDecoder.predictTokens([{ tokens }]);
   await Promise.all([encoder.release(), decoder.release()]);
 
-  const expectedLogits = await runPublishedWhisper(files, metadata, mel, [
-    ...taskTokens,
-    ...textTokens,
-  ]);
-  assertSimilarLogits(files.whisperDecoder, actualLogits, expectedLogits);
+  const expectedLogits = await runPublishedWhisper(files, metadata, mel, tokens);
+  assertSimilarLogits(
+    files.whisperDecoder,
+    Float32Array.from(candidates, ({ logit }) => logit),
+    Float32Array.from(candidates, ({ token }) => expectedLogits[token]),
+  );
 }
 
 async function verifyConformer(files: ModelFiles): Promise<void> {
@@ -122,7 +138,36 @@ async function verifyConformer(files: ModelFiles): Promise<void> {
   );
 }
 
+/** Compares logarithms, because most of the probabilities are close to 0. */
+async function verifyVoiceActivity(files: ModelFiles): Promise<void> {
+  const windows = createActivityWindows(createTestSignal());
+  const actual = await runOnce(getGraphPaths(files.graphDirectory).voiceActivity, { windows });
+
+  const session = await createUnoptimizedSession(files.voiceActivity);
+  const expectedProbabilities: number[] = [];
+  let state: Tensor = new Tensor(new Float32Array(2 * ACTIVITY_STATE_SIZE), [
+    2,
+    1,
+    ACTIVITY_STATE_SIZE,
+  ]);
+  for (const window of splitRows(windows.data as Float32Array, ACTIVITY_WINDOW_SIZE)) {
+    const { output, stateN } = await session.run({
+      input: new Tensor(window, [1, ACTIVITY_WINDOW_SIZE]),
+      sr: new Tensor('int64', [SAMPLE_RATE], []),
+      state,
+    });
+    state = stateN;
+    expectedProbabilities.push(Number(output.data[0]));
+  }
+  assertSimilarLogits(
+    files.voiceActivity,
+    (actual.probabilities.data as Float32Array).map(Math.log),
+    Float32Array.from(expectedProbabilities, Math.log),
+  );
+}
+
 export async function verifyGraphs(files: ModelFiles): Promise<void> {
   await verifyWhisper(files);
   await verifyConformer(files);
+  await verifyVoiceActivity(files);
 }

@@ -15,10 +15,11 @@ function convertWordsToFrames(
   const getFrame = (timeSec: number): number =>
     convertMillisecondsToFrame(timeSec * 1000, frameRate);
   const words: Word[] = [];
-  for (const { text, confidence, startSec, endSec } of timedWords) {
+  for (const { text, hasSpaceBefore, confidence, startSec, endSec } of timedWords) {
     const startFrame = Math.max(getFrame(startSec), (words.at(-1)?.startFrame ?? -1) + 1);
     words.push({
       text,
+      ...(hasSpaceBefore && { hasSpaceBefore }),
       startFrame,
       endFrame: Math.max(getFrame(endSec), startFrame + 1),
       confidence: Number(confidence.toFixed(CONFIDENCE_DECIMAL_PLACES)),

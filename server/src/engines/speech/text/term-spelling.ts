@@ -16,7 +16,7 @@ const MAX_EXTRA_WORD_COUNT = 2;
 const MIN_DISTINCTIVE_LENGTH = 5;
 const MAX_DOUBTFUL_CONFIDENCE = 0.7;
 const POSSESSIVE_PATTERN = /['’]s$/;
-const INNER_PUNCTUATION_PATTERN = /[,.!?;:，。、] /;
+const INNER_PUNCTUATION_PATTERN = /(?:[,.!?;:，。、]|['’]s) /;
 
 /** Applied in order; they reduce Latin spellings that sound alike to one key. */
 const SOUND_RULES: [RegExp, string][] = [
@@ -77,13 +77,15 @@ function findTerm(words: readonly TimedWord[], index: TermIndex): string | undef
   const { stem } = splitPhrase(words);
   if (INNER_PUNCTUATION_PATTERN.test(stem)) return undefined;
 
-  const isDoubtful = words.some(({ confidence }) => confidence <= MAX_DOUBTFUL_CONFIDENCE);
+  // Whisper capitalises what it takes for a name. "Andoni" must not change "and one".
+  const mayBeMisspelledName =
+    words.some(({ confidence }) => confidence <= MAX_DOUBTFUL_CONFIDENCE) &&
+    (words.length === 1 || words.some(({ text }) => isCapitalized(text)));
   const term = index.termByLetters.get(normalizeText(stem));
-  if (term === undefined) return isDoubtful ? index.termBySound.get(getSoundKey(stem)) : undefined;
+  if (mayBeMisspelledName) return term ?? index.termBySound.get(getSoundKey(stem));
 
-  // The term "Frank" must not change "to be frank".
-  const isOrdinaryWord = term === capitalizeText(stem) && !isDoubtful;
-  return isOrdinaryWord ? undefined : term;
+  // "Frank" must not change "to be frank", nor "Avery" change "a very".
+  return term === capitalizeText(normalizeText(stem)) ? undefined : term;
 }
 
 /** Returns the words of `term`, with the punctuation and the time span of `words`. */
@@ -102,6 +104,7 @@ function replaceWords(words: readonly TimedWord[], term: string): TimedWord[] {
   const durationSec = getDurationSec(span) / texts.length;
   return texts.map((text, index) => ({
     text,
+    hasSpaceBefore: index === 0 && words[0].hasSpaceBefore,
     confidence: getMeanConfidence(words),
     startSec: span.startSec + index * durationSec,
     endSec: span.startSec + (index + 1) * durationSec,

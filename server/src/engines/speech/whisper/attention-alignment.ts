@@ -6,11 +6,11 @@ import { usesWordSpaces } from '../../../../../core/languages.ts';
 import type { AnchoredWord } from '../audio/word-edges.ts';
 import { calculateNorm, calculateSum, sumVectors } from '../vectors.ts';
 import { normalizeText, type RecognizedWord } from '../words.ts';
-import type { DecoderSequence } from './decoder.ts';
+import type { TokenDecoder } from './decoder.ts';
 import { findRowStarts } from './dynamic-time-warping.ts';
+import { POSITION_SEC, type WeightedPosition } from './encoder-positions.ts';
 import { listTaskTokens, type WhisperVocabulary } from './text-decoding.ts';
 
-const AUDIO_POSITION_SEC = 0.02;
 const ALIGNMENT_HEAD_COUNT = 5;
 /**
  * The rows of a word's space and first letter also cover any pause before it. The row after them
@@ -20,6 +20,13 @@ const ONSET_ROW_OFFSET = 2;
 const ONSET_ROW_DELAY_SEC = 0.06;
 
 type Matrix = Float32Array[];
+
+interface AlignmentOptions {
+  language: string;
+  durationSec: number;
+  /** One for each column of the attention. */
+  positions: readonly WeightedPosition[];
+}
 
 /**
  * Returns the tokens of each word: its characters if all fit `maxTokenCount`, else ordinary ones.
@@ -68,26 +75,28 @@ function combineHeads(heads: readonly Matrix[]): Matrix {
 
 export async function alignWordsByAttention(
   vocabulary: WhisperVocabulary,
-  sequence: DecoderSequence,
+  decoder: TokenDecoder,
   words: readonly RecognizedWord[],
-  { language, durationSec }: { language: string; durationSec: number },
+  { language, durationSec, positions }: AlignmentOptions,
 ): Promise<AnchoredWord[]> {
   const taskTokens = listTaskTokens(vocabulary.metadata, language);
   const maxTokenCount = vocabulary.metadata.maxTokenCount - taskTokens.length;
   const wordTokens = tokenizeWords(vocabulary, words, language, maxTokenCount);
-  const heads = await sequence.computeCrossAttention([
+  const heads = await decoder.computeCrossAttention([
     ...taskTokens,
     ...wordTokens.flat().slice(0, maxTokenCount),
   ]);
 
-  // Each position attends to the sound of the token that it predicts, which is the next one.
-  const columnCount = Math.ceil(durationSec / AUDIO_POSITION_SEC);
+  const columnTimesSec = positions
+    .map(({ position }) => position * POSITION_SEC)
+    .filter((timeSec) => timeSec < durationSec);
+  // Each row attends to the sound of the token that it predicts, which is the next one.
   const textHeads = heads.map((head) =>
-    head.slice(taskTokens.length - 1).map((row) => row.subarray(0, columnCount)),
+    head.slice(taskTokens.length - 1).map((row) => row.subarray(0, columnTimesSec.length)),
   );
   const tokenStarts = findRowStarts(combineHeads(textHeads));
   const getStartSec = (tokenIndex: number): number =>
-    (tokenStarts.at(tokenIndex) ?? columnCount) * AUDIO_POSITION_SEC;
+    columnTimesSec[tokenStarts[tokenIndex]] ?? durationSec;
 
   const [spaceToken] = vocabulary.tokenizer.encodeText(' ');
   let tokenIndex = 0;

@@ -1,9 +1,9 @@
 import { findMaximumIndex } from '../vectors.ts';
-import { normalizeText } from '../words.ts';
+import { capitalizeText, normalizeText, type RecognizedWord } from '../words.ts';
 import type { WhisperTokenizer } from './tokenizer.ts';
 
-const PROPOSAL_LENGTH = 5;
 const MAX_MATCH_LENGTH = 4;
+const SENTENCE_END_PATTERN = /^$|[.?!]$/;
 
 /** Returns how many of the last `keys` equal the `draftKeys` that end at `endIndex`. */
 function countMatchingKeys(
@@ -22,22 +22,27 @@ function countMatchingKeys(
 }
 
 /**
- * Returns a function that finds the last decoded tokens in `draftText`, ignoring case and
+ * Returns a function that finds the last decoded tokens in `draftWords`, ignoring case and
  * punctuation, and proposes the tokens that follow them there.
  */
 export function createTokenProposer(
   tokenizer: WhisperTokenizer,
-  draftText: string,
+  draftWords: readonly RecognizedWord[],
 ): (tokens: readonly number[]) => number[] {
-  const getKey = (token: number): string => normalizeText(tokenizer.getBytes(token).toString());
-  const draftTokens = tokenizer.encodeText(draftText);
+  const getKey = (token: number): string => normalizeText(tokenizer.decodeTokens([token]));
+  const draftTokens = draftWords.flatMap(({ text }) => tokenizer.encodeText(` ${text}`));
   const draftKeys = draftTokens.map(getKey);
 
   return (tokens) => {
     const keys = tokens.slice(-MAX_MATCH_LENGTH).map(getKey).filter(Boolean);
     const matchLengths = draftKeys.map((_, index) => countMatchingKeys(keys, draftKeys, index));
     const matchIndex = findMaximumIndex(matchLengths);
-    if (!matchLengths[matchIndex]) return [];
-    return draftTokens.slice(matchIndex + 1, matchIndex + 1 + PROPOSAL_LENGTH);
+    if (tokens.length > 0 && !matchLengths[matchIndex]) return [];
+
+    const proposal = draftTokens.slice(tokens.length > 0 ? matchIndex + 1 : 0);
+    const startsSentence = SENTENCE_END_PATTERN.test(tokenizer.decodeTokens(tokens.slice(-1)));
+    if (!startsSentence) return proposal;
+    const capitalized = capitalizeText(tokenizer.decodeTokens(proposal.slice(0, 1)));
+    return [...tokenizer.encodeText(capitalized), ...proposal.slice(1)];
   };
 }

@@ -17,9 +17,9 @@ export const SCRIPT_PROMPTS: PromptByLanguage = {
   'zh-Hant': '大家好,歡迎收聽。這個問題,我們來說說吧,',
 };
 
-/** A prompt ends within a sentence, because a chunk can start within one. */
-export const PUNCTUATION_PROMPTS: PromptByLanguage = {
-  en: " Yeah. Is it? Well, I think that's right. Okay, so,",
+/** Without an example, Whisper often omits punctuation, repeated words and "you know". */
+export const STYLE_PROMPTS: PromptByLanguage = {
+  en: " Is it? Well, you know, I, I think that's right.",
 };
 
 const SIZES_WITH_CANTONESE: readonly WhisperSize[] = ['large-v3', 'turbo'];

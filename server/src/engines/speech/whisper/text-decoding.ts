@@ -1,16 +1,17 @@
-import { splitSentences } from '../../../../../core/sentences.ts';
-import { normalizeText, splitPunctuation, type RecognizedWord } from '../words.ts';
+import type { RecognizedWord } from '../words.ts';
+import { searchTokens, type SearchStart } from './beam-search.ts';
+import type { TokenPredictor } from './decoder.ts';
 import { createTokenProposer } from './draft.ts';
-import { searchGreedily, type TokenSequence } from './greedy-search.ts';
-import { getWhisperLanguageCode, PUNCTUATION_PROMPTS, SCRIPT_PROMPTS } from './languages.ts';
+import { getWhisperLanguageCode, SCRIPT_PROMPTS, STYLE_PROMPTS } from './languages.ts';
 import type { WhisperMetadata } from './metadata.ts';
 import { findLoopStart } from './repetition.ts';
 import { createTermBiaser } from './term-bias.ts';
+import type { TextScorer } from './text-scorer.ts';
 import type { WhisperTokenizer } from './tokenizer.ts';
 import { groupTokensIntoWords } from './word-grouping.ts';
 
-const MAX_SENTENCE_WORD_COUNT = 35;
-const MIN_CONFIRMED_FRACTION = 0.85;
+/** A style prompt can make Whisper ignore the audio, so a start without it competes in the beam. */
+const UNPROMPTED_LOG_PROBABILITY = -2;
 
 export interface WhisperVocabulary {
   metadata: WhisperMetadata;
@@ -20,8 +21,9 @@ export interface WhisperVocabulary {
 interface DecodingOptions {
   language: string;
   terms: readonly string[];
-  /** Another recogniser's words for the same audio, or none. They affect only the speed. */
-  draftWords: readonly RecognizedWord[];
+  /** Another model's words for the same audio. They affect only the speed. */
+  draftWords?: readonly RecognizedWord[];
+  scorer?: TextScorer;
 }
 
 /** Returns the tokens that ask for a transcript in `language`, without timestamps. */
@@ -30,44 +32,48 @@ export function listTaskTokens(metadata: WhisperMetadata, language: string): num
   return [metadata.startToken, languageToken, metadata.transcribeToken, metadata.noTimestampsToken];
 }
 
-/** Whisper sometimes falls into a style with capitals but almost no punctuation. */
-function isUnpunctuated(words: readonly RecognizedWord[], language: string): boolean {
-  const hasFinalPunctuation = splitPunctuation(words.at(-1)?.text ?? '').suffix !== '';
-  const sentences = splitSentences(words, language);
-  return !hasFinalPunctuation && sentences.some(({ length }) => length > MAX_SENTENCE_WORD_COUNT);
-}
-
-/** A prompt can make Whisper ignore the audio, so a prompted result must confirm a plain one. */
-function confirmsWords(
-  promptedWords: readonly RecognizedWord[],
-  words: readonly RecognizedWord[],
-): boolean {
-  const promptedKeys = new Set(promptedWords.map(({ text }) => normalizeText(text)));
-  const confirmedWords = words.filter(({ text }) => promptedKeys.has(normalizeText(text)));
-  return confirmedWords.length >= MIN_CONFIRMED_FRACTION * words.length;
+function listStarts({ metadata, tokenizer }: WhisperVocabulary, language: string): SearchStart[] {
+  const createStart = (prompt: string | undefined, logProbability: number): SearchStart => ({
+    initialTokens: [
+      ...(prompt ? [metadata.promptToken, ...tokenizer.encodeText(prompt)] : []),
+      ...listTaskTokens(metadata, language),
+    ],
+    logProbability,
+  });
+  const stylePrompt = STYLE_PROMPTS[language];
+  if (!stylePrompt) return [createStart(SCRIPT_PROMPTS[language], 0)];
+  return [createStart(stylePrompt, 0), createStart(undefined, UNPROMPTED_LOG_PROBABILITY)];
 }
 
 /** If the decoder loops, returns only the words before the repetition. */
-async function decodeAfterPrompt(
-  { metadata, tokenizer }: WhisperVocabulary,
-  sequence: TokenSequence,
-  prompt: string | undefined,
-  { language, terms, draftWords }: DecodingOptions,
+export async function decodeWords(
+  vocabulary: WhisperVocabulary,
+  predictor: TokenPredictor,
+  { language, terms, draftWords = [], scorer }: DecodingOptions,
 ): Promise<RecognizedWord[]> {
-  const promptTokens = prompt ? [metadata.promptToken, ...tokenizer.encodeText(prompt)] : [];
-  const initialTokens = [...promptTokens, ...listTaskTokens(metadata, language)];
-  const getTermBiases = createTermBiaser(tokenizer, terms, language);
-  const draftText = draftWords.map(({ text }) => ` ${text}`).join('');
+  const { metadata, tokenizer } = vocabulary;
+  const nonSpeechTokens = new Set(metadata.nonSpeechTokens);
+  const addTermBiases = createTermBiaser(tokenizer, terms, language, scorer);
 
-  const { tokens, probabilities } = await searchGreedily(sequence, {
-    initialTokens,
+  const { tokens, probabilities } = await searchTokens(predictor, {
+    starts: listStarts(vocabulary, language),
     endToken: metadata.endToken,
-    maxTokenCount: metadata.maxTokenCount - initialTokens.length,
-    adjustLogits(logits, previousTokens) {
-      for (const [token, bias] of getTermBiases(previousTokens)) logits[token] += bias;
-      for (const token of metadata.nonSpeechTokens) logits[token] = -Infinity;
+    maxTokenCount: metadata.maxTokenCount,
+    adjustCandidates(candidates, previousTokens) {
+      const permitted = candidates.filter(
+        ({ token }) => token <= metadata.endToken && !nonSpeechTokens.has(token),
+      );
+      if (permitted.length === 0) return [{ token: metadata.endToken, logit: 0 }];
+      return addTermBiases(permitted, previousTokens);
     },
-    proposeTokens: createTokenProposer(tokenizer, draftText),
+    scoreToken(previousTokens, token) {
+      if (!scorer) return 0;
+      const text = tokenizer.decodeTokens(previousTokens);
+      return token === metadata.endToken
+        ? scorer.scoreComplete(text)
+        : scorer.scoreContinuation(text, tokenizer.decodeTokens([token]));
+    },
+    proposeTokens: createTokenProposer(tokenizer, draftWords),
     shouldStop: (previousTokens) => findLoopStart(previousTokens) !== null,
   });
 
@@ -78,27 +84,4 @@ async function decodeAfterPrompt(
       probability: probabilities[index],
     }));
   return groupTokensIntoWords(decodedTokens, language);
-}
-
-/** Decodes the audio of `createSequence`, and does so again if the result lacks punctuation. */
-export async function decodeWords(
-  vocabulary: WhisperVocabulary,
-  createSequence: () => TokenSequence,
-  options: DecodingOptions,
-): Promise<RecognizedWord[]> {
-  const { language } = options;
-  const words = await decodeAfterPrompt(
-    vocabulary,
-    createSequence(),
-    SCRIPT_PROMPTS[language],
-    options,
-  );
-
-  const prompt = PUNCTUATION_PROMPTS[language];
-  if (!prompt || !isUnpunctuated(words, language)) return words;
-  const promptedWords = await decodeAfterPrompt(vocabulary, createSequence(), prompt, {
-    ...options,
-    draftWords: words,
-  });
-  return confirmsWords(promptedWords, words) ? promptedWords : words;
 }

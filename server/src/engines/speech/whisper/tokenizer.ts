@@ -1,6 +1,5 @@
 /** GPT-2's pre-tokenisation: tokens never span these pieces. */
 const PIECE_PATTERN = /'(?:s|t|re|ve|m|ll|d)| ?\p{L}+| ?\p{N}+| ?[^\s\p{L}\p{N}]+|\s+/gu;
-const CONTRACTION_PATTERN = /'[st]$|(?<=^(?:I|you|s?he|it|we|they|that|who))'(?:re|ve|m|ll|d)$/;
 
 /** Whisper's byte-level byte-pair encoding. Bytes are held as latin1 strings, to be map keys. */
 export class WhisperTokenizer {
@@ -25,11 +24,11 @@ export class WhisperTokenizer {
     return (text.match(PIECE_PATTERN) ?? []).flatMap((piece) => this.encodePiece(piece));
   }
 
-  /**
-   * A word that is one token, apart from an ending such as "'s", was frequent in the training text.
-   */
-  isCommonWord(text: string): boolean {
-    return this.encodeText(` ${text.replace(CONTRACTION_PATTERN, '')}`).length === 1;
+  decodeTokens(tokens: readonly number[]): string {
+    return Buffer.from(
+      tokens.map((token) => this.bytesByToken[token]).join(''),
+      'latin1',
+    ).toString();
   }
 
   /** Repeatedly merges the adjacent pair that forms the token with the lowest id. */

@@ -1,4 +1,5 @@
 import { usesWordSpaces } from '../../../../../core/languages.ts';
+import { getWordSeparator } from '../../../../../core/word-joining.ts';
 import { normalizeText, type RecognizedWord } from '../words.ts';
 
 const OPENING_PUNCTUATION_PATTERN = /^[\p{Ps}\p{Pi}¿¡]+$/u;
@@ -58,7 +59,12 @@ export function groupTokensIntoWords(
       // Doubt about the punctuation that follows a word is not doubt about the word.
       const spokenLength = Math.max(1, segment.replace(/\p{P}+$/u, '').length);
       const confidence = Math.min(...probabilities.slice(index, index + spokenLength));
-      words.push({ text: prefix + segment, confidence });
+      const word = { text: prefix + segment, confidence };
+      const hasSpaceBefore =
+        words.length > 0 &&
+        text[index - prefix.length - 1] === ' ' &&
+        getWordSeparator(words[words.length - 1].text, word, language) === '';
+      words.push(hasSpaceBefore ? { ...word, hasSpaceBefore } : word);
       prefix = '';
     } else if (OPENING_PUNCTUATION_PATTERN.test(segment)) {
       prefix += segment;
