@@ -17,7 +17,7 @@ const PAUSE_COST_PER_SEC = 20;
 const WHOLE_SENTENCES_COST = 12;
 const PARTIAL_SENTENCE_COST = 50;
 const TOO_SHORT_COST = 100;
-const TOO_FAST_COST = 80;
+const TOO_FAST_COST = 120;
 const MISSING_READING_COST_PER_SEC = 50;
 
 /** The totals over all tokens before an index. */

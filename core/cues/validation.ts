@@ -136,11 +136,6 @@ export function validateCue(
   };
 }
 
-/** Returns the problems of each cue, at the cue's index. `cues` must be sorted by `startFrame`. */
-export function validateCues(cues: readonly CueContent[], context: CueContext): CueProblems[] {
-  return cues.map((_, index) => validateCue(cues, index, context));
-}
-
 /** Returns the cues that have an error. `cues` must be sorted by `startFrame`. */
 export function listInvalidCues<Item extends CueContent>(
   cues: readonly Item[],

@@ -3,10 +3,10 @@ import { mergeCues, splitCue } from '../../../core/cues/editing.ts';
 import { fixCues } from '../../../core/cues/fixing.ts';
 import { rebuildUneditedCues } from '../../../core/cues/rebuilding.ts';
 import type { CueContext } from '../../../core/cues/style.ts';
-import { validateCues } from '../../../core/cues/validation.ts';
 import type { Cue } from '../../../core/model.ts';
 import { assertProperty, concatenateTexts, projectArbitrary } from '../support/arbitraries.ts';
 import { applyChanges, createIdGenerator, generateCueRows } from '../support/fixtures.ts';
+import { validateCues } from '../support/validation.ts';
 
 const caseArbitrary = fc
   .tuple(projectArbitrary, fc.nat(), fc.nat(40))

@@ -1,5 +1,6 @@
-import { validateCue, validateCues } from '../../../core/cues/validation.ts';
+import { validateCue } from '../../../core/cues/validation.ts';
 import { buildContext, buildCue } from '../support/fixtures.ts';
+import { validateCues } from '../support/validation.ts';
 
 const context = buildContext({ shotChangeFrames: [500] });
 
