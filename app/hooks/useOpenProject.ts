@@ -45,6 +45,12 @@ export function useLanguageRows<Name extends 'segments' | 'cues'>(
   return getLanguageRows(rows, language);
 }
 
+export function useHasSegments(language: string): boolean {
+  return useStore(useLocalProject().sync.store, ({ content }) =>
+    Boolean(content?.rows.segments.some((segment) => segment.language === language)),
+  );
+}
+
 export function useCueContext(language: string): CueContext {
   const { timebase, durationSec } = useProject();
   const styles = useRows('styles');

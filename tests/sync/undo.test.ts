@@ -78,6 +78,14 @@ describe('undoing a transcript edit', () => {
   });
 });
 
+it('can repeat an undo that the device could not store', async () => {
+  await owner.correctFirstWord('Attend');
+  jest.spyOn(owner.storage, 'multiSet').mockRejectedValueOnce(new Error('Disk full'));
+  await Promise.allSettled([owner.project.editor.revertEdit(TRANSCRIPT_SCOPE, 'undo')]);
+  await undoTranscriptEdit();
+  expect(owner.firstWord).toBe('Listen');
+});
+
 it('keeps a cue outdated when an earlier edit of its timing is undone', async () => {
   await rewordFirstCue('Listen to this');
   await updateFirstCue({ startFrame: 20 });

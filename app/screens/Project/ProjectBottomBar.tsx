@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomBar, BottomBarItem } from '../../components/BottomBar.tsx';
 import { useIsOnline } from '../../hooks/useConnectivity.ts';
-import { useCanPerform, useProject, useRows } from '../../hooks/useOpenProject.ts';
+import { useCanPerform, useHasSegments, useProject } from '../../hooks/useOpenProject.ts';
 import { useScreenScope, useScreenState } from './screenScope.ts';
 import { SelectionBar } from './transcript/SelectionBar.tsx';
 
@@ -20,7 +20,7 @@ export function ProjectBottomBar({ selectedLanguage }: { selectedLanguage: strin
   const canExport = useCanPerform('export');
   const isOnline = useIsOnline();
   // An unfinished or failed translation has nothing to subtitle or export.
-  const hasText = useRows('segments').some((segment) => segment.language === selectedLanguage);
+  const hasText = useHasSegments(selectedLanguage);
   const language = hasText ? selectedLanguage : sourceLanguage;
   const selectedRange = useScreenState(({ selection }) => selection?.range);
   if (selectedRange) return <SelectionBar range={selectedRange} language={language} />;

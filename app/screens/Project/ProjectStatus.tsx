@@ -6,7 +6,7 @@ import { Notice } from '../../components/Notice.tsx';
 import { ProgressBar } from '../../components/ProgressBar.tsx';
 import { SPACING } from '../../constants/layout.ts';
 import { useLocalMedia } from '../../hooks/useLocalMedia.ts';
-import { useProject, useRows } from '../../hooks/useOpenProject.ts';
+import { useProject } from '../../hooks/useOpenProject.ts';
 
 function ProgressRow({ label, fraction }: { label: string; fraction: number | null }): ReactNode {
   return (
@@ -37,16 +37,15 @@ function FailureNotice({ message }: { message: string }): ReactNode {
 /** Shows the progress of a running transcription, or why the last one failed. */
 export function TranscriptionStatus(): ReactNode {
   const { t } = useTranslation();
-  const { status, progress, failureReason: reason } = useProject();
-  const hasText = useRows('segments').length > 0;
+  const { status, progress, hasTranscript, failureReason: reason } = useProject();
   if (status === 'queued' || status === 'transcribing') {
-    const label = t(hasText ? 'transcript.transcribingAgain' : 'transcript.transcribing');
+    const label = t(hasTranscript ? 'transcript.transcribingAgain' : 'transcript.transcribing');
     return <ProgressRow label={label} fraction={status === 'queued' ? null : progress} />;
   }
   if (reason === null) return null;
   return (
     <FailureNotice
-      message={hasText ? t('transcript.transcribingAgainFailed', { reason }) : reason}
+      message={hasTranscript ? t('transcript.transcribingAgainFailed', { reason }) : reason}
     />
   );
 }

@@ -1,21 +1,17 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import SpellCheck from 'lucide-react-native/icons/spell-check';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { getLanguageName } from '../../../core/languages.ts';
 import type { Translation } from '../../../core/model.ts';
-import { findNextLowConfidenceWord } from '../../../core/transcript/confidence.ts';
 import { AppText } from '../../components/AppText.tsx';
 import { Badge } from '../../components/Badge.tsx';
-import { IconButton } from '../../components/IconButton.tsx';
-import { showToast } from '../../components/toasts.ts';
 import { Touchable } from '../../components/Touchable.tsx';
 import { SPACING } from '../../constants/layout.ts';
-import { useCanPerform, useLanguageRows, useProject, useRows } from '../../hooks/useOpenProject.ts';
+import { useCanPerform, useProject, useRows } from '../../hooks/useOpenProject.ts';
 import { createThemedStyles, useColors } from '../../hooks/useTheme.ts';
 import { convertToPercent } from '../../locales/formatting.ts';
-import { useScreenScope } from './screenScope.ts';
+import { NextUncertainWordButton } from './NextUncertainWordButton.tsx';
 
 const PREVIOUS_TAB_VISIBLE_WIDTH = 80;
 
@@ -48,25 +44,6 @@ function TranslationStatus({ translation }: { translation: Translation }): React
   if (translation.status === 'failed') return <CircleAlert size={16} color={colors.errorText} />;
   const percent = convertToPercent(translation.progress);
   return <Badge tone="info" label={t('transcript.percent', { percent })} />;
-}
-
-function NextUncertainWordButton({ language }: { language: string }): ReactNode {
-  const { t } = useTranslation();
-  const { playback } = useScreenScope();
-  const segments = useLanguageRows('segments', language);
-
-  const seekToNextWord = (): void => {
-    const position = findNextLowConfidenceWord(segments, playback.getFrame());
-    if (!position) return showToast('success', t('transcript.noUncertainWords'));
-    playback.seekToFrame(segments[position.segmentIndex].words[position.wordIndex].startFrame);
-  };
-  return (
-    <IconButton
-      icon={SpellCheck}
-      label={t('transcript.nextUncertainWord')}
-      onPress={seekToNextWord}
-    />
-  );
 }
 
 interface ProjectTabsProps {
@@ -107,8 +84,11 @@ export function ProjectTabs({
     label: getLanguageName(language),
     isSelected: language === selectedLanguage,
     onPress: () => onSelectLanguage(language),
-    onLayout: ({ nativeEvent: { layout } }) =>
-      setOffsetByLanguage((offsets) => ({ ...offsets, [language]: layout.x })),
+    onLayout: ({ nativeEvent: { layout } }) => {
+      // The tabs have no width while they are hidden.
+      if (layout.width === 0 || layout.x === offsetByLanguage[language]) return;
+      setOffsetByLanguage((offsets) => ({ ...offsets, [language]: layout.x }));
+    },
   });
 
   return (

@@ -6,14 +6,7 @@ import Merge from 'lucide-react-native/icons/merge';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Scissors from 'lucide-react-native/icons/scissors';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import {
-  memo,
-  useCallback,
-  useLayoutEffect,
-  useRef,
-  type ComponentProps,
-  type ReactNode,
-} from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,6 +15,7 @@ import { BottomBar, BottomBarItem } from '../../components/BottomBar.tsx';
 import { useBlockingTask } from '../../hooks/useBlockingTask.ts';
 import { useIsProjectComplete } from '../../hooks/useOpenProject.ts';
 import { usePlaybackState } from '../../hooks/usePlayback.ts';
+import { useStableCallback } from '../../hooks/useStableCallback.ts';
 import { useEditorScope } from './editing/editorScope.ts';
 import { useTrack } from './editing/TrackProvider.tsx';
 import { useEditorLayout } from './useEditorLayout.ts';
@@ -30,11 +24,7 @@ const MemoizedBarItem = memo(BottomBarItem);
 
 /** Every edit gives the items a new `onPress`. This keeps that from redrawing their icons. */
 function ToolbarItem({ onPress, ...props }: ComponentProps<typeof BottomBarItem>): ReactNode {
-  const onPressRef = useRef(onPress);
-  useLayoutEffect(() => {
-    onPressRef.current = onPress;
-  });
-  const handlePress = useCallback(() => onPressRef.current(), []);
+  const handlePress = useStableCallback(onPress);
   return <MemoizedBarItem {...props} onPress={handlePress} />;
 }
 

@@ -51,7 +51,12 @@ export class ProjectEditor {
       if (!step) return true;
       const changes = revertStep(this.getContent().rows[scope.collection], step);
       if (!changes) return false;
-      const inverseStep = await this.queueChanges(scope.collection, changes);
+      const inverseStep = await this.queueChanges(scope.collection, changes).catch(
+        (error: unknown) => {
+          this.undoHistory.pushStep(scope, direction, step);
+          throw error;
+        },
+      );
       if (!inverseStep) return true;
 
       const cueChanges = restoreCues(step, inverseStep);

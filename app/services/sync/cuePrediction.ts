@@ -7,7 +7,7 @@ import { getCueContext, type ProjectContent } from './projectContent.ts';
 import { applyRowChanges } from './sortedRows.ts';
 
 /** All cues near the edited paragraphs, before and after the `changes` that follow from the edit. */
-export interface CuePrediction extends EditedRows<Cue> {
+interface CuePrediction extends EditedRows<Cue> {
   changes: RowChange<Cue>[];
 }
 

@@ -1,4 +1,4 @@
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dimensions, type AccessibilityActionEvent } from 'react-native';
 import { containsFrame, findLastStartedIndex } from '../../../../core/frames.ts';
@@ -8,6 +8,7 @@ import { isLowConfidence } from '../../../../core/transcript/confidence.ts';
 import { getSpan } from '../../../../core/transcript/word-timing.ts';
 import { getWordSeparator } from '../../../../core/word-joining.ts';
 import { LanguageText } from '../../../components/LanguageText.tsx';
+import { useStableCallback } from '../../../hooks/useStableCallback.ts';
 import { useScreenScope } from '../screenScope.ts';
 import { PARAGRAPH_TEXT_STYLE } from './paragraphLayout.ts';
 import { useHighlights, type HighlightKind } from './useHighlights.ts';
@@ -24,9 +25,8 @@ export function ParagraphText({ segment }: { segment: SyncedRow<'segments'> }): 
   const highlights = useHighlights(segment);
   const { words, language } = segment;
 
-  const recordTouchedWord = useCallback(
-    (wordIndex: number) => store.setState({ touchedWord: { segment, wordIndex } }),
-    [store, segment],
+  const recordTouchedWord = useStableCallback((wordIndex: number) =>
+    store.setState({ touchedWord: { segment, wordIndex } }),
   );
 
   const findHighlight = (firstIndex: number, lastIndex: number): HighlightKind | undefined =>
