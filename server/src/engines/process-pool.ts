@@ -9,6 +9,14 @@ const IDLE_TIMEOUT_MS = 60_000;
 /** ".ts" when run from source, and ".js" in the compiled build. */
 const MODULE_EXTENSION = extname(import.meta.url);
 
+/** The processes inherit no variable. */
+const PROCESS_ENVIRONMENT = {
+  // Without it, ONNX Runtime reports usage to Microsoft.
+  ORT_DISABLE_TELEMETRY: '1',
+  // On Linux, huge pages make reading a model's weights faster.
+  GLIBC_TUNABLES: 'glibc.malloc.hugetlb=1',
+};
+
 type TaskHandlers = Record<string, (task: never) => unknown>;
 
 /** `Handlers` is the type of the worker module, whose exported functions run the tasks. */
@@ -40,8 +48,7 @@ export function createProcessPool<Handlers extends TaskHandlers>(
     serialization: 'advanced',
     filename: workerUrl.href + MODULE_EXTENSION,
     execArgv: listLoaderArguments(),
-    // The processes inherit no variable. Without this one, ONNX Runtime reports usage to Microsoft.
-    env: { ORT_DISABLE_TELEMETRY: '1' },
+    env: PROCESS_ENVIRONMENT,
     minThreads: 0,
     maxThreads: processCount,
     idleTimeout: IDLE_TIMEOUT_MS,

@@ -1,6 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { calculateSum } from '../../src/engines/speech/vectors.ts';
-import { selectPositions } from '../../src/engines/speech/whisper/encoder-positions.ts';
+import {
+  pairPositions,
+  selectPositions,
+} from '../../src/engines/speech/whisper/encoder-positions.ts';
 import { createAnalyzedAudio } from './fixtures.ts';
 
 describe('selectPositions', () => {
@@ -19,5 +22,13 @@ describe('selectPositions', () => {
     const selected = positions.filter(({ position }) => start <= position && position < end);
 
     expect(new Set(selected.map(({ weight }) => weight))).toEqual(new Set([expectedWeight]));
+  });
+});
+
+describe('pairPositions', () => {
+  it('pairs the positions of the audio, apart from the first', () => {
+    const positions = Array.from({ length: 7 }, (_, position) => ({ position, weight: 1 }));
+
+    expect(pairPositions(positions, 5)).toEqual([[0], [1, 2], [3, 4], [5], [6]]);
   });
 });

@@ -6,7 +6,7 @@ import { createAnalyzedAudio, createWords, joinTexts } from './fixtures.ts';
 const TWO_SENTENCES = createAnalyzedAudio(7, [0, 3], [4, 7]);
 
 function createRecognizer(...results: TimedWord[][]) {
-  return vi.fn(async () => results.shift() ?? []);
+  return vi.fn(async () => ({ words: results.shift() ?? [] }));
 }
 
 describe('recognizeAllSpeech', () => {
@@ -33,6 +33,24 @@ describe('recognizeAllSpeech', () => {
     expect(joinTexts(words)).toBe('One two three. Four five six.');
     expect(words[3].startSec).toBeCloseTo(4, 1);
   });
+
+  it.each([
+    ['decodes once', 'no', 'One two three.', 1],
+    ['decodes the halves', 'the skipped', 'One two three. And four five six.', 3],
+  ])(
+    '%s when the reference has %s words in a gap',
+    async (_action, _words, text, expectedCount) => {
+      const recognition = {
+        words: createWords('One two three.'),
+        referenceWords: createWords(text),
+      };
+      const recognize = createRecognizer().mockResolvedValueOnce(recognition);
+
+      await recognizeAllSpeech(TWO_SENTENCES, recognize);
+
+      expect(recognize).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
 
   it('keeps the first result when the halves add only doubtful words', async () => {
     const recognize = createRecognizer(

@@ -7,7 +7,13 @@ import {
 } from './audio/chunk-bounds.ts';
 import { sliceAudio, type AnalyzedAudio } from './audio/chunking.ts';
 import { calculateSum } from './vectors.ts';
-import { getDurationSec, getMeanConfidence, shiftSpan, type TimedWord } from './words.ts';
+import {
+  getDurationSec,
+  getMeanConfidence,
+  shiftSpan,
+  type TimedWord,
+  type TimeSpan,
+} from './words.ts';
 
 /** Longer than a filler or a stutter, which Whisper omits on purpose. */
 const MIN_SKIPPED_STEPS = countActivitySteps(1.5);
@@ -23,7 +29,13 @@ const CLEAR_SPEECH_PROBABILITY = 0.8;
 const MIN_CLEAR_SPEECH_STEPS = countActivitySteps(0.25);
 const MIN_UNSUPPORTED_CONFIDENCE = 0.5;
 
-type AudioRecognizer = (audio: AnalyzedAudio) => Promise<TimedWord[]>;
+export interface Recognition {
+  words: TimedWord[];
+  /** The words of a second model that cannot skip speech, if the language has one. */
+  referenceWords?: TimedWord[];
+}
+
+type AudioRecognizer = (audio: AnalyzedAudio) => Promise<Recognition>;
 
 /**
  * Whisper writes something for any sound, so one of the two models must be sure that it is speech.
@@ -36,24 +48,41 @@ function isNoise(words: readonly TimedWord[], probabilities: Float32Array): bool
   );
 }
 
-function hasSkippedSpeech(words: readonly TimedWord[], probabilities: Float32Array): boolean {
+function estimateCorrectWordCount(words: readonly TimedWord[]): number {
+  return calculateSum(words.map(({ confidence }) => confidence));
+}
+
+/** Returns the gaps between `words`, except those in which the reference has too few to recover. */
+function listGaps({ words, referenceWords }: Recognition): TimeSpan[] {
   const gapStartsSec = [
     0,
     ...words.map((word) => (getDurationSec(word) > MAX_WORD_SEC ? word.startSec : word.endSec)),
   ];
-  const skippedStepCounts = gapStartsSec.map((startSec, index) => {
-    const endStep = index < words.length ? countActivitySteps(words[index].startSec) : undefined;
-    return probabilities.subarray(countActivitySteps(startSec), endStep).filter(isSpeech).length;
+  const gaps = gapStartsSec.map((startSec, index) => ({
+    startSec,
+    endSec: words.at(index)?.startSec ?? Infinity,
+  }));
+  if (!referenceWords) return gaps;
+  return gaps.filter(({ startSec, endSec }) => {
+    const gapWords = referenceWords.filter(
+      (word) => startSec <= word.startSec && word.endSec <= endSec,
+    );
+    return estimateCorrectWordCount(gapWords) >= MIN_RECOVERED_WORD_COUNT;
   });
+}
+
+function hasSkippedSpeech(recognition: Recognition, probabilities: Float32Array): boolean {
+  const skippedStepCounts = listGaps(recognition).map(
+    ({ startSec, endSec }) =>
+      probabilities
+        .subarray(countActivitySteps(startSec), countActivitySteps(endSec))
+        .filter(isSpeech).length,
+  );
   const toleratedStepCount = MAX_SKIPPED_FRACTION * probabilities.filter(isSpeech).length;
   return (
     Math.max(...skippedStepCounts) >= MIN_SKIPPED_STEPS ||
     calculateSum(skippedStepCounts) >= Math.max(MIN_SKIPPED_STEPS, toleratedStepCount)
   );
-}
-
-function estimateCorrectWordCount(words: readonly TimedWord[]): number {
-  return calculateSum(words.map(({ confidence }) => confidence));
 }
 
 /**
@@ -63,35 +92,33 @@ function estimateCorrectWordCount(words: readonly TimedWord[]): number {
  */
 async function recoverSkippedSpeech(
   audio: AnalyzedAudio,
-  words: TimedWord[],
+  recognition: Recognition,
   recognizeAudio: AudioRecognizer,
 ): Promise<TimedWord[]> {
+  const { words } = recognition;
   const { speechProbabilities } = audio;
   const stepCount = speechProbabilities.length;
   if (isNoise(words, speechProbabilities)) return [];
-  if (stepCount < MIN_DIVISIBLE_STEPS || !hasSkippedSpeech(words, speechProbabilities)) {
+  if (stepCount < MIN_DIVISIBLE_STEPS || !hasSkippedSpeech(recognition, speechProbabilities)) {
     return words;
   }
 
   const marginSteps = Math.floor(stepCount / 4);
   const splitStep = findQuietestStep(speechProbabilities, marginSteps, stepCount - marginSteps);
-  const joinHalves = (first: TimedWord[], second: TimedWord[]): TimedWord[] => [
-    ...first,
-    ...second.map((word) => shiftSpan(word, splitStep * ACTIVITY_STEP_SEC)),
-  ];
-
   const firstHalf = sliceAudio(audio, 0, splitStep);
   const secondHalf = sliceAudio(audio, splitStep, stepCount);
-  const firstWords = await recognizeAudio(firstHalf);
-  const secondWords = await recognizeAudio(secondHalf);
+  const first = await recognizeAudio(firstHalf);
+  const second = await recognizeAudio(secondHalf);
   const recoveredCount =
-    estimateCorrectWordCount([...firstWords, ...secondWords]) - estimateCorrectWordCount(words);
+    estimateCorrectWordCount([...first.words, ...second.words]) - estimateCorrectWordCount(words);
   if (recoveredCount < MIN_RECOVERED_WORD_COUNT) return words;
 
-  return joinHalves(
-    await recoverSkippedSpeech(firstHalf, firstWords, recognizeAudio),
-    await recoverSkippedSpeech(secondHalf, secondWords, recognizeAudio),
-  );
+  const firstWords = await recoverSkippedSpeech(firstHalf, first, recognizeAudio);
+  const secondWords = await recoverSkippedSpeech(secondHalf, second, recognizeAudio);
+  return [
+    ...firstWords,
+    ...secondWords.map((word) => shiftSpan(word, splitStep * ACTIVITY_STEP_SEC)),
+  ];
 }
 
 export async function recognizeAllSpeech(

@@ -5,6 +5,8 @@ import { splitIntoGroups, type RecognizedWord } from '../words.ts';
 import type { CtcVocabulary } from './ctc-vocabulary.ts';
 import { SpellingLattice, type StepRange } from './spelling-lattice.ts';
 
+export const CTC_STEP_SEC = 0.04;
+
 const WORD_PATTERN = /^[a-z]+(?:'[a-z]+)*$/i;
 /** Other strings of one or two letters are fragments of a word that was cut off or misheard. */
 const SHORT_WORDS = new Set(
@@ -16,8 +18,8 @@ interface CtcWord extends RecognizedWord, StepRange {}
 
 export interface CtcHypothesis {
   /** Without fillers. */
-  words: RecognizedWord[];
-  /** The log-probability of each token, in one row per 40 ms. */
+  words: CtcWord[];
+  /** The log-probability of each token, in one row per `CTC_STEP_SEC`. */
   emissions: Float32Array[];
   vocabulary: CtcVocabulary;
   lattice: SpellingLattice;

@@ -6,11 +6,10 @@ import {
   refineWordBoundary,
   startsWithVowel,
 } from './boundary-refinement.ts';
-import type { CtcHypothesis } from './conformer.ts';
+import { CTC_STEP_SEC, type CtcHypothesis } from './conformer.ts';
 import { spellText, WILDCARD } from './ctc-vocabulary.ts';
 import type { AlignedPiece } from './spelling-lattice.ts';
 
-const CTC_STEP_SEC = 0.04;
 /** In continuous speech, the Conformer emits a token at least this often. */
 const MAX_TOKEN_INTERVAL_STEPS = 9;
 

@@ -32,7 +32,12 @@ function addAudioEmbedding(graph: WhisperBuilder): string {
 }
 
 /** One head's scores fit in the CPU's cache, so this is faster than a biased MultiHeadAttention. */
-function addSelfAttention(graph: WhisperBuilder, input: string, modulePath: string): string {
+function addSelfAttention(
+  graph: WhisperBuilder,
+  input: string,
+  logWeights: string,
+  modulePath: string,
+): string {
   const { encoderHeadCount, encoderHeadSize } = graph.metadata;
   const addProjection = (name: string): string => graph.addLinear(input, `${modulePath}/${name}`);
   const [queries, keys, values] = [
@@ -42,20 +47,25 @@ function addSelfAttention(graph: WhisperBuilder, input: string, modulePath: stri
   ].map((projection) => graph.addSplit(projection, encoderHeadCount));
 
   const heads = queries.map((query, head) => {
-    const scores = graph.addNode('Gemm', [query, keys[head], 'logWeights'], { transB: 1 });
+    const scores = graph.addNode('Gemm', [query, keys[head], logWeights], { transB: 1 });
     return graph.addNode('MatMul', [graph.addNode('Softmax', [scores]), values[head]]);
   });
   return graph.addLinear(graph.addNode('Concat', heads, { axis: 1 }), `${modulePath}/out`);
 }
 
-function addEncoderLayer(graph: WhisperBuilder, input: string, layerIndex: number): string {
+function addEncoderLayer(
+  graph: WhisperBuilder,
+  input: string,
+  logWeights: string,
+  layerIndex: number,
+): string {
   const modulePath = `/audioEncoder/blocks.${layerIndex}`;
   const parameterPrefix = `audioEncoder.blocks.${layerIndex}`;
 
   const normalized = graph.addLayerNorm(input, `${parameterPrefix}.attn_ln`);
   const attended = graph.addNode('Add', [
     input,
-    addSelfAttention(graph, normalized, `${modulePath}/attn`),
+    addSelfAttention(graph, normalized, logWeights, `${modulePath}/attn`),
   ]);
 
   const feedForward = graph.addFeedForward(
@@ -66,6 +76,12 @@ function addEncoderLayer(graph: WhisperBuilder, input: string, layerIndex: numbe
   return graph.addNode('Add', [attended, feedForward]);
 }
 
+/** Returns the mean of the two rows of `input` that each row of `pairs` names. */
+function addPairMeans(graph: WhisperBuilder, input: string): string {
+  const rows = graph.addNode('Gather', [input, graph.addInput('pairs', INT32, ['merged', 2])]);
+  return graph.addNode('ReduceMean', [rows, graph.addIntegers([1])], { keepdims: 0 });
+}
+
 /**
  * Builds Whisper's encoder for a weighted selection of positions. `runEncoder` supplies its inputs.
  * Its outputs, `crossKeysN` and `crossValuesN` for each decoder layer N, are in the layout that the
@@ -73,11 +89,17 @@ function addEncoderLayer(graph: WhisperBuilder, input: string, layerIndex: numbe
  */
 export function buildEncoderGraph(source: PublishedModel, metadata: WhisperMetadata): Uint8Array {
   const graph = new WhisperBuilder(source, metadata);
-  graph.addInput('logWeights', FLOAT, ['audio']);
+  const logWeights = graph.addInput('logWeights', FLOAT, ['audio']);
+  const mergedLogWeights = graph.addInput('mergedLogWeights', FLOAT, ['merged']);
+  const middleIndex = Math.ceil(metadata.encoderLayerCount / 2);
 
   let state = addAudioEmbedding(graph);
-  for (let layerIndex = 0; layerIndex < metadata.encoderLayerCount; layerIndex++) {
-    state = addEncoderLayer(graph, state, layerIndex);
+  for (let layerIndex = 0; layerIndex < middleIndex; layerIndex++) {
+    state = addEncoderLayer(graph, state, logWeights, layerIndex);
+  }
+  state = addPairMeans(graph, state);
+  for (let layerIndex = middleIndex; layerIndex < metadata.encoderLayerCount; layerIndex++) {
+    state = addEncoderLayer(graph, state, mergedLogWeights, layerIndex);
   }
   const audio = graph.addLayerNorm(state, 'audioEncoder.ln_post');
 

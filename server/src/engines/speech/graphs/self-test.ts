@@ -107,8 +107,12 @@ async function verifyWhisper(files: ModelFiles): Promise<void> {
   const tokens = [...taskTokens, ...tokenizer.encodeText(TEST_TEXT)];
 
   const indexes = Array.from({ length: TEST_SIGNAL_SEC / POSITION_SEC }, (_, index) => index);
-  const positions = indexes.map((position) => ({ position, weight: 1 }));
-  const { tensors } = await runEncoder(encoder, mel, positions, indexes);
+  const { tensors } = await runEncoder(encoder, {
+    mel,
+    positions: indexes.map((position) => ({ position, weight: 1 })),
+    featureIndexes: indexes,
+    groups: indexes.map((index) => [index]),
+  });
 
   // Two passes exercise both the cache and the attention mask.
   const tokenDecoder = new TokenDecoder(decoder, tensors, metadata, CANDIDATE_COUNT);

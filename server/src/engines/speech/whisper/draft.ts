@@ -1,24 +1,21 @@
-import { findMaximumIndex } from '../vectors.ts';
+import { calculateSum, findMaximumIndex } from '../vectors.ts';
 import { capitalizeText, normalizeText, type RecognizedWord } from '../words.ts';
 import type { WhisperTokenizer } from './tokenizer.ts';
 
-const MAX_MATCH_LENGTH = 4;
+const MAX_MATCH_LENGTH = 6;
 const SENTENCE_END_PATTERN = /^$|[.?!]$/;
 
-/** Returns how many of the last `keys` equal the `draftKeys` that end at `endIndex`. */
-function countMatchingKeys(
+/** Compares `keys` with the `draftKeys` that end at `endIndex`. A later key outweighs all earlier. */
+function scoreMatch(
   keys: readonly string[],
   draftKeys: readonly string[],
   endIndex: number,
 ): number {
-  let matchLength = 0;
-  while (
-    matchLength < keys.length &&
-    keys.at(-1 - matchLength) === draftKeys[endIndex - matchLength]
-  ) {
-    matchLength++;
-  }
-  return matchLength;
+  return calculateSum(
+    keys
+      .toReversed()
+      .map((key, offset) => (key === draftKeys[endIndex - offset] ? 2 ** -offset : 0)),
+  );
 }
 
 /**
@@ -35,9 +32,9 @@ export function createTokenProposer(
 
   return (tokens) => {
     const keys = tokens.slice(-MAX_MATCH_LENGTH).map(getKey).filter(Boolean);
-    const matchLengths = draftKeys.map((_, index) => countMatchingKeys(keys, draftKeys, index));
-    const matchIndex = findMaximumIndex(matchLengths);
-    if (tokens.length > 0 && !matchLengths[matchIndex]) return [];
+    const matchScores = draftKeys.map((_, index) => scoreMatch(keys, draftKeys, index));
+    const matchIndex = findMaximumIndex(matchScores);
+    if (tokens.length > 0 && !matchScores[matchIndex]) return [];
 
     const proposal = draftTokens.slice(tokens.length > 0 ? matchIndex + 1 : 0);
     const startsSentence = SENTENCE_END_PATTERN.test(tokenizer.decodeTokens(tokens.slice(-1)));

@@ -48,3 +48,21 @@ export function selectPositions(
       group.length >= Math.min(maxGroupSizes[position], maxGroupSizes[previous]),
   ).map((group) => ({ position: group[Math.floor(group.length / 2)], weight: group.length }));
 }
+
+/**
+ * Groups the indexes of `positions` for the encoder's upper layers, where adjacent positions of the
+ * audio are similar enough to be averaged in pairs. The first position and the padding stay single.
+ */
+export function pairPositions(
+  positions: readonly WeightedPosition[],
+  audioPositionCount: number,
+): number[][] {
+  return splitIntoGroups(
+    [...positions.keys()],
+    (index, previous, group) =>
+      group.length === 2 ||
+      previous === 0 ||
+      positions[index].position >= audioPositionCount ||
+      positions[index].weight !== positions[previous].weight,
+  );
+}
