@@ -1,6 +1,7 @@
 import type { Database } from '../database/database.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { deleteLockedProject } from '../projects/deletion.ts';
+import { acquireProjectLock } from '../projects/queries.ts';
 import { ROW_STORES } from '../sync/row-stores.ts';
 import { writeRows } from '../sync/write-rows.ts';
 import { requirePassword } from './passwords.ts';
@@ -15,9 +16,10 @@ import { deleteUser, getUser, updateDisplayName } from './user-queries.ts';
 /** Saves the user's annotations again, so that polling clients receive the new author name. */
 export function renameUser(database: Database, userId: string, displayName: string): Promise<User> {
   return database.runTransaction(async (transaction) => {
-    await lockUserProjects(transaction, userId);
+    const groups = await listAnnotationGroups(transaction, userId);
+    for (const { projectId } of groups) await acquireProjectLock(transaction, projectId);
     await updateDisplayName(transaction, userId, displayName);
-    for (const { projectId, collection, ids } of await listAnnotationGroups(transaction, userId)) {
+    for (const { projectId, collection, ids } of groups) {
       const savedRows = await ROW_STORES[collection].findRows(transaction, projectId, ids);
       await writeRows(transaction, projectId, collection, { savedRows, deletedIds: [] });
     }

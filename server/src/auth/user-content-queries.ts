@@ -27,13 +27,14 @@ export function lockUserProjects(
   );
 }
 
+/** Returns the groups in project id order, in which projects are locked. */
 export function listAnnotationGroups(
   database: Queryable,
   userId: string,
 ): Promise<AnnotationGroup[]> {
   return database.query(
     `SELECT project_id, collection, array_agg(id) AS ids FROM ${USER_ANNOTATIONS}
-     GROUP BY project_id, collection`,
+     GROUP BY project_id, collection ORDER BY project_id`,
     [userId],
   );
 }

@@ -2,9 +2,11 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, describe, expect, it } from 'vitest';
 import { getMediaKey } from '../../src/media/storage-keys.ts';
+import { acquireProjectLock } from '../../src/projects/queries.ts';
 import { saveRow } from '../support/row-edits.ts';
 import {
   buyProduct,
+  createDraft,
   createMember,
   createUser,
   orderTranscription,
@@ -54,6 +56,16 @@ it("sends a changed name to collaborators with the user's annotations", async ()
   const { editor, pollAsOwner } = await createAnnotatedProject();
   await editor.api.patch('/me').send({ displayName: 'Jonas Berg' }).expect(200);
   expect((await pollAsOwner()).notes.savedRows).toMatchObject([{ authorName: 'Jonas Berg' }]);
+});
+
+it('changes the name while an unannotated project of the user is locked', async () => {
+  const user = await createUser(server);
+  const projectId = await createDraft(user);
+  const response = await database.runTransaction(async (transaction) => {
+    await acquireProjectLock(transaction, projectId);
+    return user.api.patch('/me').send({ displayName: 'Maya Lind' });
+  });
+  expect(response.body.displayName).toBe('Maya Lind');
 });
 
 describe('deleting an account', () => {
