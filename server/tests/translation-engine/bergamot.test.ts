@@ -2,9 +2,7 @@ import { cpSync } from 'node:fs';
 import { join } from 'node:path';
 import express from 'express';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
-import { getModel } from '../../src/engines/models/catalog.ts';
 import { assertSelfTestPassed } from '../../src/engines/translation/bergamot/self-test.ts';
-import { getDefaultProcessCount } from '../../src/engines/translation/bergamot/worker-pool.ts';
 import { createTranslator } from '../../src/engines/translation/create-translator.ts';
 import { translateLines } from '../../src/engines/translation/translate-lines.ts';
 import { translateTranscript } from '../../src/engines/translation/translate-transcript.ts';
@@ -140,15 +138,6 @@ describe.runIf(hasTranslationModels())('Bergamot model loading', () => {
       { reason: { message: expect.stringContaining('model.ende') } },
       { value: ['Buenos días.'] },
     ]);
-  });
-});
-
-describe('getDefaultProcessCount', () => {
-  it.each([
-    ['bergamot-en-es', 2],
-    ['bergamot-en-zh-Hans', 1],
-  ])('gives %s %i processes', (modelName, expectedCount) => {
-    expect(getDefaultProcessCount(getModel(modelName))).toBe(expectedCount);
   });
 });
 

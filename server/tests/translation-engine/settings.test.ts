@@ -14,6 +14,7 @@ describe('readTranslationSettings', () => {
     expect(settings).toEqual({
       modelDirectory: '/models',
       isDownloadAllowed: true,
+      processCount: 2,
       chatServer: null,
     });
   });

@@ -3,6 +3,8 @@ import { findLanguage } from '../../../../core/languages.ts';
 import { parseEnvironment } from '../../configuration.ts';
 import { getModelDirectory } from '../models/model-directory.ts';
 
+const DEFAULT_PROCESS_COUNT = 2;
+
 export interface ChatServerSettings {
   /** The address that `/chat/completions` is appended to. */
   baseUrl: string;
@@ -15,8 +17,7 @@ export interface ChatServerSettings {
 export interface BergamotSettings {
   modelDirectory: string;
   isDownloadAllowed: boolean;
-  /** By default, it depends on the size of a pair's models. */
-  processCount?: number;
+  processCount: number;
 }
 
 export interface TranslationSettings extends BergamotSettings {
@@ -29,7 +30,7 @@ const languageCodeSchema = z.string().refine((code) => findLanguage(code) !== un
 
 const bergamotSchema = z.object({
   TRANSLATION_ALLOW_DOWNLOADS: z.stringbool().default(true),
-  TRANSLATION_PROCESS_COUNT: z.coerce.number().int().positive().optional(),
+  TRANSLATION_PROCESS_COUNT: z.coerce.number().int().positive().default(DEFAULT_PROCESS_COUNT),
 });
 
 const chatServerSchema = z.object({

@@ -15,6 +15,7 @@ const TESTED_MODEL_NAMES = ['bergamot-en-es', 'bergamot-es-en', 'bergamot-en-zh-
 export const OFFLINE_SETTINGS: TranslationSettings = {
   modelDirectory: getModelDirectory(process.env),
   isDownloadAllowed: false,
+  processCount: 2,
   chatServer: null,
 };
 

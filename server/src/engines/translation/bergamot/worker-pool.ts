@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import pLimit from 'p-limit';
 import type { Model } from '../../models/catalog.ts';
 import { createProcessPool, type ProcessPool } from '../../process-pool.ts';
 import { splitIntoBatches } from '../partition.ts';
@@ -10,22 +11,10 @@ import { normalizeSource } from './source-normalization.ts';
 import type * as BergamotWorker from './worker.ts';
 import type { WorkerTask } from './worker.ts';
 
-const MAX_DEFAULT_PROCESS_COUNT = 2;
-/**
- * Marian expands a model to float32 and copies it as it loads it, and the WebAssembly heap never
- * shrinks. Two processes with a larger model would need more than 1 GB.
- */
-const MAX_REPLICATED_MODEL_BYTES = 25_000_000;
-
 interface WorkerPool {
   /** Applies the installed `models` in order. */
   translate(models: readonly Model[], request: TranslationRequest): Promise<TranslatedText[]>;
   close(): Promise<void>;
-}
-
-export function getDefaultProcessCount({ files }: Model): number {
-  const modelBytes = files.reduce((sum, { sizeBytes = 0 }) => sum + sizeBytes, 0);
-  return modelBytes <= MAX_REPLICATED_MODEL_BYTES ? MAX_DEFAULT_PROCESS_COUNT : 1;
 }
 
 async function runTask(
@@ -35,53 +24,43 @@ async function runTask(
   try {
     return await pool.runTask('default', task);
   } catch (error) {
-    const { weightsPath } = task.modelPaths;
-    throw new Error(`The Bergamot process failed with ${weightsPath}`, { cause: error });
+    const weightsPaths = task.models.map((model) => model.weightsPath).join(' and ');
+    throw new Error(`The Bergamot process failed with ${weightsPaths}`, { cause: error });
   }
 }
 
 export function createWorkerPool({ modelDirectory, processCount }: BergamotSettings): WorkerPool {
   const pool = createProcessPool<typeof BergamotWorker>(
     new URL('worker', import.meta.url),
-    processCount ?? MAX_DEFAULT_PROCESS_COUNT,
+    processCount,
   );
-  let loadedModelName: string | undefined;
-  let previousRun: Promise<unknown> = Promise.resolve();
+  let loadedPaths: string[] = [];
+  // Tasks run one at a time, because all processes hold the models of the same pair.
+  const runExclusively = pLimit(1);
 
-  async function applyModel(model: Model, htmlSentences: string[]): Promise<string[]> {
-    // Only the end of a process frees the memory of its model.
-    if (model.name !== loadedModelName) await pool.recycleProcesses();
-    loadedModelName = model.name;
+  async function runOnAllProcesses({ models, htmlSentences }: WorkerTask): Promise<string[]> {
+    // The WebAssembly heap never shrinks, and grows with every model until it aborts at 2 GB.
+    const requiredPaths = models.map((model) => model.weightsPath);
+    if (loadedPaths.some((path) => !requiredPaths.includes(path))) await pool.recycleProcesses();
+    loadedPaths = requiredPaths;
 
-    const modelPaths = getModelPaths(modelDirectory, model);
-    const batchCount = processCount ?? getDefaultProcessCount(model);
-    const batches = splitIntoBatches(htmlSentences, Math.ceil(htmlSentences.length / batchCount));
+    const batches = splitIntoBatches(htmlSentences, Math.ceil(htmlSentences.length / processCount));
     const results = await Promise.all(
-      batches.map((batch) => runTask(pool, { modelPaths, htmlSentences: batch })),
+      batches.map((batch) => runTask(pool, { models, htmlSentences: batch })),
     );
     return results.flat();
   }
 
-  async function applyModels(
-    models: readonly Model[],
-    { sourceLanguage, targetLanguage, sentences }: TranslationRequest,
-  ): Promise<TranslatedText[]> {
-    const [vocabularyPath] = getModelPaths(modelDirectory, models[0]).vocabularyPaths;
-    const vocabularyFile = await readFile(vocabularyPath);
-    const sources = sentences.map((sentence) => normalizeSource(sentence, vocabularyFile));
-    let htmlSentences = sources.map((source) => encodeSentence(source, sourceLanguage));
-    for (const model of models) htmlSentences = await applyModel(model, htmlSentences);
-    return htmlSentences.map((html, index) =>
-      decodeTranslation(html, sources[index], targetLanguage),
-    );
-  }
-
   return {
-    // Requests run one at a time, because every process holds the same model.
-    translate(models, request) {
-      const run = previousRun.then(() => applyModels(models, request));
-      previousRun = run.catch(() => undefined);
-      return run;
+    async translate(catalogModels, { sourceLanguage, targetLanguage, sentences }) {
+      const models = catalogModels.map((model) => getModelPaths(modelDirectory, model));
+      const vocabularyFile = await readFile(models[0].vocabularyPaths[0]);
+      const sources = sentences.map((sentence) => normalizeSource(sentence, vocabularyFile));
+      const htmlSentences = sources.map((source) => encodeSentence(source, sourceLanguage));
+      const htmlTranslations = await runExclusively(runOnAllProcesses, { models, htmlSentences });
+      return htmlTranslations.map((html, index) =>
+        decodeTranslation(html, sources[index], targetLanguage),
+      );
     },
     close: () => pool.close(),
   };

@@ -8,8 +8,8 @@ export interface ModelPaths {
 }
 
 export interface WorkerTask {
-  /** The same in every task of one process. The pool replaces a process to change its model. */
-  modelPaths: ModelPaths;
+  /** Applied in order: the output of one model is the input of the next. */
+  models: ModelPaths[];
   htmlSentences: string[];
 }
 
@@ -36,7 +36,9 @@ ssplit-mode: sentence
 
 const bergamot = await loadBergamotModule();
 const service = new bergamot.BlockingService({ cacheSize: 0 });
-let loadedModel: NativeObject | undefined;
+
+/** Keyed by `weightsPath`. The pool frees models by replacing the process. */
+const loadedModels = new Map<string, NativeObject>();
 
 /** Reads straight into the heap, because a `Buffer` of the file would add to the peak memory. */
 function readIntoHeap(path: string, alignmentBytes: number): AlignedMemory {
@@ -70,7 +72,14 @@ function loadModel({ weightsPath, vocabularyPaths }: ModelPaths): NativeObject {
   return model;
 }
 
-function applyModel(model: NativeObject, htmlSentences: string[]): string[] {
+function getModel(paths: ModelPaths): NativeObject {
+  const model = loadedModels.get(paths.weightsPath) ?? loadModel(paths);
+  loadedModels.set(paths.weightsPath, model);
+  return model;
+}
+
+function applyModel(htmlSentences: string[], model: ModelPaths): string[] {
+  const nativeModel = getModel(model);
   const texts = new bergamot.VectorString();
   const options = new bergamot.VectorResponseOptions();
   for (const html of htmlSentences) {
@@ -78,7 +87,7 @@ function applyModel(model: NativeObject, htmlSentences: string[]): string[] {
     options.push_back({ alignment: false, html: true, qualityScores: false });
   }
 
-  const responses = service.translate(model, texts, options);
+  const responses = service.translate(nativeModel, texts, options);
   const translations = htmlSentences.map((_, index) => {
     const response = responses.get(index);
     const translation = response.getTranslatedText();
@@ -90,10 +99,9 @@ function applyModel(model: NativeObject, htmlSentences: string[]): string[] {
 }
 
 /** The worker pool's entry point. Blocks its process until every sentence is translated. */
-export default function translateHtml({ modelPaths, htmlSentences }: WorkerTask): string[] {
+export default function translateHtml({ models, htmlSentences }: WorkerTask): string[] {
   try {
-    loadedModel ??= loadModel(modelPaths);
-    return applyModel(loadedModel, htmlSentences);
+    return models.reduce(applyModel, htmlSentences);
   } catch (error) {
     // The WebAssembly heap is unusable after an abort, so the pool must replace this process.
     console.error(error);
