@@ -12,7 +12,7 @@ import { getMediaKey, type MediaFileKind } from './storage-keys.ts';
 const DERIVED_FILE_EXTENSIONS = { proxy: 'mp4', thumbnail: 'jpg', waveform: 'bin' } as const;
 
 /** iOS chooses its demuxer by extension. The extension follows the content, not the user's name. */
-export function getMediaFileName(kind: MediaFileKind, media: MediaInfo): string {
+function getMediaFileName(kind: MediaFileKind, media: MediaInfo): string {
   if (kind !== 'original') return `${kind}.${DERIVED_FILE_EXTENSIONS[kind]}`;
   const formatNames = media.formatName.split(',');
   return `${kind}.${formatNames.includes('mp4') ? 'mp4' : formatNames[0]}`;
