@@ -81,13 +81,22 @@ export class MediaLibrary {
       await this.storage.writeMany(projectIds.map((projectId) => [projectId, record]));
       try {
         const file = await this.files.storeFile(temporaryFile, mediaLocalPath);
-        const copies = new Map(this.getCopies());
-        for (const projectId of projectIds) copies.set(projectId, { ...record, file });
-        this.store.setState({ copies });
+        this.publishCopy(projectIds, record, file);
       } catch (error) {
         await this.discardFile(projectIds, record);
         throw error;
       }
+    });
+  }
+
+  /** Gives the copy of `sourceProjectId`, if it has one, to `projectIds`, which must have none. */
+  shareCopy(sourceProjectId: string, projectIds: readonly string[]): Promise<void> {
+    return this.executor.run(async () => {
+      const copy = this.getCopies().get(sourceProjectId);
+      if (!copy) return;
+      const { file, ...record } = copy;
+      await this.storage.writeMany(projectIds.map((projectId) => [projectId, record]));
+      this.publishCopy(projectIds, record, file);
     });
   }
 
@@ -99,6 +108,12 @@ export class MediaLibrary {
     return this.executor.run(async () => {
       for (const projectId of this.getCopies().keys()) await this.releaseCopy(projectId);
     });
+  }
+
+  private publishCopy(projectIds: readonly string[], record: MediaRecord, file: DeviceFile): void {
+    const copies = new Map(this.getCopies());
+    for (const projectId of projectIds) copies.set(projectId, { ...record, file });
+    this.store.setState({ copies });
   }
 
   /** Deletes the project's record, and its file unless another project uses it. */

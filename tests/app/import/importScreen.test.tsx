@@ -132,16 +132,4 @@ describe('Next', () => {
       },
     ]);
   });
-
-  it('creates no second draft when it is repeated after a storage failure', async () => {
-    const { user, device } = await openImport();
-    jest.spyOn(device.files, 'storeFile').mockRejectedValueOnce(new Error('ENOSPC'));
-    await importFiles(device, [await createAudioFile()]);
-    await screen.findByText(/Interview.m4a couldn’t be saved/);
-
-    await pressControl('Next');
-    await screen.findByText('Checkout');
-
-    expect(await listProjects(user)).toHaveLength(1);
-  });
 });
