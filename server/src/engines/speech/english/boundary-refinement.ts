@@ -7,12 +7,14 @@ import { calculateMean } from '../vectors.ts';
 import { normalizeText } from '../words.ts';
 
 /** Standard deviations of the CTC estimate. */
-const DEVIATION_IN_SPEECH_SEC = 0.04;
+const DEVIATION_IN_SPEECH_SEC = 0.03;
 const DEVIATION_AFTER_PAUSE_SEC = 0.06;
 const SEARCH_RADIUS_STEPS = 14;
 const CHANGE_RADIUS_STEPS = 2;
 /** 13 dB. A larger change is no better evidence of a boundary. */
 const SATURATING_LEVEL_CHANGE = 3;
+/** A boundary is likelier where the level is low. */
+const LEVEL_WEIGHT = -0.25;
 
 interface SoundClass {
   /** The expected strength of voicing, from 0 to 1, after the sonority hierarchy. */
@@ -63,6 +65,7 @@ function saturateChange(change: number): number {
 function estimateBoundarySec(
   priorSec: number,
   deviationSec: number,
+  { total }: SoundLevels,
   scoreStep: (step: number) => number,
 ): number {
   const centerStep = Math.round(priorSec / LEVEL_STEP_SEC);
@@ -74,7 +77,9 @@ function estimateBoundarySec(
     step++
   ) {
     const timeSec = (step - 0.5) * LEVEL_STEP_SEC;
-    const weight = Math.exp(scoreStep(step) - ((timeSec - priorSec) / deviationSec) ** 2 / 2);
+    const level = total[Math.min(total.length - 1, Math.max(0, step))];
+    const logLikelihood = scoreStep(step) + LEVEL_WEIGHT * level;
+    const weight = Math.exp(logLikelihood - ((timeSec - priorSec) / deviationSec) ** 2 / 2);
     weightedSumSec += weight * timeSec;
     totalWeight += weight;
   }
@@ -82,7 +87,7 @@ function estimateBoundarySec(
 }
 
 export function refineStartAfterPause(priorSec: number, levels: SoundLevels): number {
-  return estimateBoundarySec(priorSec, DEVIATION_AFTER_PAUSE_SEC, (step) =>
+  return estimateBoundarySec(priorSec, DEVIATION_AFTER_PAUSE_SEC, levels, (step) =>
     saturateChange(measureChange(levels.total, step)),
   );
 }
@@ -95,7 +100,7 @@ export function refineWordBoundary(
 ): number {
   const before = classifyLastSound(previousText);
   const after = classifyFirstSound(text);
-  return estimateBoundarySec(priorSec, DEVIATION_IN_SPEECH_SEC, (step) => {
+  return estimateBoundarySec(priorSec, DEVIATION_IN_SPEECH_SEC, levels, (step) => {
     const voicingChange = measureChange(levels.voicing, step);
     const hissChange = measureChange(levels.hiss, step) - voicingChange;
     return (

@@ -14,13 +14,15 @@ import type { AlignedPiece } from './spelling-lattice.ts';
 const MAX_TOKEN_INTERVAL_STEPS = 9;
 
 /** The Conformer emits a token this long after its sound starts, and a long token later still. */
-const VOWEL_DELAY_SEC = 0.03;
-const BRIEF_CONSONANT_DELAY_SEC = 0.04;
-const CONSONANT_DELAY_SEC = 0.05;
+const VOWEL_DELAY_SEC = 0.02;
+const BRIEF_CONSONANT_DELAY_SEC = 0.03;
+const CONSONANT_DELAY_SEC = 0.04;
 /** Voiced stops, voiced fricatives and glides. */
 const BRIEF_CONSONANT_PATTERN = /^(?:[bdgvwyr]|th)/;
 const SHORT_TOKEN_LENGTH = 4;
 const DELAY_PER_EXTRA_LETTER_SEC = 0.01;
+/** The delay also grows in slow speech, which the interval to the next token measures. */
+const DELAY_PER_INTERVAL_STEP_SEC = 0.0025;
 /** The difference in log-probability at which a peak lies almost half a step off centre. */
 const PEAK_SKEW_SCALE = 6;
 
@@ -66,7 +68,10 @@ export function alignWordsByCtc(
     const [firstPiece] = piecesByWord[index];
     const followsPause =
       index === 0 || firstPiece.step - lastSteps[index - 1] > MAX_TOKEN_INTERVAL_STEPS;
-    const onsetSec = estimateOnsetSec(ctc, firstPiece);
+    const nextStep = pieces.find(({ step }) => step > firstPiece.step)?.step ?? Infinity;
+    const intervalSteps = Math.min(MAX_TOKEN_INTERVAL_STEPS, nextStep - firstPiece.step);
+    const onsetSec =
+      estimateOnsetSec(ctc, firstPiece) - intervalSteps * DELAY_PER_INTERVAL_STEP_SEC;
     const startSec = followsPause
       ? refineStartAfterPause(onsetSec, levels)
       : refineWordBoundary(onsetSec, words[index - 1].text, word.text, levels);
