@@ -9,14 +9,6 @@ const IDLE_TIMEOUT_MS = 60_000;
 /** ".ts" when run from source, and ".js" in the compiled build. */
 const MODULE_EXTENSION = extname(import.meta.url);
 
-/** The processes inherit no variable. */
-const PROCESS_ENVIRONMENT = {
-  // Without it, ONNX Runtime reports usage to Microsoft.
-  ORT_DISABLE_TELEMETRY: '1',
-  // On Linux, huge pages make reading a model's weights faster.
-  GLIBC_TUNABLES: 'glibc.malloc.hugetlb=1',
-};
-
 type TaskHandlers = Record<string, (task: never) => unknown>;
 
 /** `Handlers` is the type of the worker module, whose exported functions run the tasks. */
@@ -42,13 +34,15 @@ function listLoaderArguments(): string[] {
 export function createProcessPool<Handlers extends TaskHandlers>(
   workerUrl: URL,
   processCount: number,
+  environment: Record<string, string> = {},
 ): ProcessPool<Handlers> {
   const pool = new Tinypool({
     runtime: 'child_process',
     serialization: 'advanced',
     filename: workerUrl.href + MODULE_EXTENSION,
     execArgv: listLoaderArguments(),
-    env: PROCESS_ENVIRONMENT,
+    // The processes inherit no variable. Without this one, ONNX Runtime reports usage to Microsoft.
+    env: { ORT_DISABLE_TELEMETRY: '1', ...environment },
     minThreads: 0,
     maxThreads: processCount,
     idleTimeout: IDLE_TIMEOUT_MS,

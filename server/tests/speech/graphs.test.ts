@@ -9,6 +9,7 @@ import { buildDecoderGraph } from '../../src/engines/speech/graphs/decoder-graph
 import { buildEncoderGraph } from '../../src/engines/speech/graphs/encoder-graph.ts';
 import { PublishedModel } from '../../src/engines/speech/graphs/published-model.ts';
 import { verifyGraphs } from '../../src/engines/speech/graphs/self-test.ts';
+import { buildVoiceActivityGraph } from '../../src/engines/speech/graphs/voice-activity-graph.ts';
 import type { ModelFiles } from '../../src/engines/speech/model-loading.ts';
 import { getModelPaths } from '../../src/engines/speech/settings.ts';
 import {
@@ -18,10 +19,14 @@ import {
 import type { WhisperMetadata } from '../../src/engines/speech/whisper/metadata.ts';
 import { hasSpeechModels, SETTINGS } from './real-resources.ts';
 
-/** Stands for an export whose layers are numbered differently. */
-class MisnumberedModel extends PublishedModel {
+/** Stands for an export whose layers are named differently. */
+class MisnamedModel extends PublishedModel {
   override getLinearParameters(modulePath: string) {
     return super.getLinearParameters(modulePath.replace(/(?<=[._])3\b/, '4'));
+  }
+
+  override getInitializer(name: string) {
+    return super.getInitializer(name.replace('weight_hh', 'weight_ih'));
   }
 }
 
@@ -48,6 +53,7 @@ describe.runIf(hasSpeechModels())('the rebuilt graphs', () => {
     ['encoder', 'whisperEncoder', buildEncoderGraph],
     ['decoder', 'whisperDecoder', buildDecoderGraph],
     ['conformer', 'conformer', buildConformerGraph],
+    ['voiceActivity', 'voiceActivity', buildVoiceActivityGraph],
   ] as const)(
     'fail the self-test when one %s layer has the wrong weights',
     async (graphName, fileKey, buildGraph) => {
@@ -55,7 +61,7 @@ describe.runIf(hasSpeechModels())('the rebuilt graphs', () => {
       await cp(files.graphDirectory, graphDirectory, { recursive: true });
       await writeFile(
         getGraphPaths(graphDirectory)[graphName],
-        buildGraph(new MisnumberedModel(files[fileKey]), metadata),
+        buildGraph(new MisnamedModel(files[fileKey]), metadata),
       );
 
       await expect(verifyGraphs({ ...files, graphDirectory })).rejects.toThrow(

@@ -42,15 +42,15 @@ describe('assignSpeakers', () => {
   });
 
   it('treats a little speech in a similar voice as the same speaker', () => {
-    expect(labelPhrases('AAAAAaaAAAAA')).toBe('111111111111');
+    expect(labelPhrases(`${'A'.repeat(30)}aaA`)).toBe('1'.repeat(33));
   });
 
   it('separates similar voices that share a short conversation', () => {
-    expect(labelPhrases('AAAaaAaaa')).toBe('111221222');
+    expect(labelPhrases('AAAAAaaAAAAA')).toBe('111112211111');
   });
 
   it('separates similar voices when speakerCount is higher', () => {
-    expect(labelPhrases('AAAAAaaAAAAA', 2)).toBe('111112211111');
+    expect(labelPhrases(`${'A'.repeat(30)}aaA`, 2)).toBe(`${'1'.repeat(30)}221`);
   });
 
   it('finds no more speakers than speakerCount', () => {

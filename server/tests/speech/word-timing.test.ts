@@ -15,14 +15,14 @@ describe('alignWordsByCtc', () => {
   it('starts each word shortly before its first token', () => {
     const words = alignText('Go home.', '_ go _ home');
 
-    expect(words?.map(({ startSec }) => startSec.toFixed(2))).toEqual(['0.96', '2.11']);
+    expect(words?.map(({ startSec }) => startSec.toFixed(3))).toEqual(['0.965', '2.115']);
   });
 
   it('gives digits the time of the spoken number', () => {
     const words = alignText('Pay $25 now.', 'pay _ twenty five _ now');
 
     expect(words?.[1]).toMatchObject({
-      startSec: expect.closeTo(1.19),
+      startSec: expect.closeTo(1.195),
       lastSoundSec: expect.closeTo(1.96),
     });
   });
@@ -41,6 +41,12 @@ describe('refineWordBoundary', () => {
     };
 
     expect(refineWordBoundary(1, 'the', 'sea', levels)).toBeCloseTo(1.05, 2);
+  });
+
+  it('moves a boundary between like sounds towards a dip in level', () => {
+    const levels = { ...FLAT_LEVELS, total: FLAT.slice().fill(-8, 103, 106) };
+
+    expect(refineWordBoundary(1, 'go', 'on', levels)).toBeCloseTo(1.02, 2);
   });
 });
 

@@ -21,13 +21,10 @@ export interface ConformerModel {
   vocabulary: CtcVocabulary;
 }
 
-export interface SpeechModels {
-  voiceActivity: InferenceSession;
-  whisper: WhisperModel;
-  speaker: InferenceSession;
-}
-
-/** Sessions are single-threaded: one chunk per core scales better than one chunk on all cores. */
+/**
+ * Sessions are single-threaded: one chunk per core scales better than one chunk on all cores. They
+ * run in turn, so without arenas of their own they share their working memory.
+ */
 export function createSession(
   modelPath: string,
   options: InferenceSession.SessionOptions = {},
@@ -36,6 +33,8 @@ export function createSession(
     ...options,
     intraOpNumThreads: 1,
     interOpNumThreads: 1,
+    enableMemPattern: false,
+    enableCpuMemArena: false,
   });
 }
 
@@ -45,22 +44,37 @@ export async function loadWhisper(files: ModelFiles): Promise<WhisperModel> {
     metadata: JSON.parse(await readFile(graphPaths.metadata, 'utf8')) as WhisperMetadata,
     tokenizer: new WhisperTokenizer(await readFile(files.whisperTokens, 'utf8')),
     encoder: await createSession(graphPaths.encoder),
-    decoder: await createSession(graphPaths.decoder),
+    // The optimiser would move the transposes of the cross-attention, which makes it slower.
+    decoder: await createSession(graphPaths.decoder, { graphOptimizationLevel: 'disabled' }),
   };
 }
 
-export async function loadConformer(files: ModelFiles): Promise<ConformerModel> {
+async function loadConformer(files: ModelFiles): Promise<ConformerModel> {
   return {
     session: await createSession(getGraphPaths(files.graphDirectory).conformer),
     vocabulary: new CtcVocabulary(await readFile(files.conformerTokens, 'utf8')),
   };
 }
 
-/** Loads the models that every language needs. */
-export async function loadSpeechModels(files: ModelFiles): Promise<SpeechModels> {
+function cacheResult<Result>(createResult: () => Result): () => Result {
+  let result: Result | undefined;
+  return () => (result ??= createResult());
+}
+
+/** Each model loads at its first use. */
+export interface SpeechModels {
+  getVoiceActivity(): Promise<InferenceSession>;
+  getWhisper(): Promise<WhisperModel>;
+  getConformer(): Promise<ConformerModel>;
+  getSpeaker(): Promise<InferenceSession>;
+}
+
+export function createSpeechModels(files: ModelFiles): SpeechModels {
+  const graphPaths = getGraphPaths(files.graphDirectory);
   return {
-    voiceActivity: await createSession(getGraphPaths(files.graphDirectory).voiceActivity),
-    whisper: await loadWhisper(files),
-    speaker: await createSession(files.speaker),
+    getVoiceActivity: cacheResult(() => createSession(graphPaths.voiceActivity)),
+    getWhisper: cacheResult(() => loadWhisper(files)),
+    getConformer: cacheResult(() => loadConformer(files)),
+    getSpeaker: cacheResult(() => createSession(files.speaker)),
   };
 }

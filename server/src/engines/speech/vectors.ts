@@ -63,8 +63,11 @@ export function splitRows(matrix: Float32Array, columnCount: number): Float32Arr
   );
 }
 
-export function concatenateVectors(vectors: readonly Float32Array[]): Float32Array {
-  const result = new Float32Array(vectors.reduce((length, vector) => length + vector.length, 0));
+/** `result` must have the total length of `vectors`. */
+export function concatenateVectors(
+  vectors: readonly Float32Array[],
+  result: Float32Array = new Float32Array(calculateSum(vectors.map(({ length }) => length))),
+): Float32Array {
   let offset = 0;
   for (const vector of vectors) {
     result.set(vector, offset);

@@ -15,6 +15,8 @@ import { listWhisperLanguages } from './whisper/languages.ts';
  * Results are taken in order, so without queued chunks one slow chunk would idle the other cores.
  */
 const PENDING_TASKS_PER_THREAD = 3;
+/** On Linux: read the weights through huge pages, and keep 256 MiB of freed memory for reuse. */
+const ALLOCATOR_SETTINGS = ['hugetlb=1', 'mmap_max=0', `trim_threshold=${256 * 2 ** 20}`];
 
 /** Uses a process of its own, because building needs much more memory than inference. */
 async function ensureGraphs(files: ModelFiles): Promise<void> {
@@ -42,6 +44,7 @@ export function createWhisperRecognizer(settings: SpeechSettings): SpeechRecogni
   const pool = createProcessPool<typeof InferenceWorker>(
     new URL('inference-worker', import.meta.url),
     settings.threadCount,
+    { GLIBC_TUNABLES: ALLOCATOR_SETTINGS.map((setting) => `glibc.malloc.${setting}`).join(':') },
   );
   let pendingGraphs: Promise<void> | null = null;
 

@@ -1,6 +1,6 @@
 import { SAMPLE_RATE } from '../../ffmpeg/sample-rate.ts';
 import type { AnalyzedAudio } from './audio/chunking.ts';
-import { computeConformerFeatures, computeEmphasizedSpectrogram } from './audio/features.ts';
+import { computeEmphasizedSpectrogram } from './audio/features.ts';
 import { measureLevels } from './audio/levels.ts';
 import { amplifySamples } from './audio/samples.ts';
 import { findWordEdges } from './audio/word-edges.ts';
@@ -14,21 +14,27 @@ import { TokenDecoder } from './whisper/decoder.ts';
 import { encodeAudio } from './whisper/encoder.ts';
 import { decodeWords } from './whisper/text-decoding.ts';
 
+export interface WordRecognitionModels {
+  whisper: WhisperModel;
+  /** Only for English. */
+  conformer?: ConformerModel;
+}
+
 export interface WordRecognitionOptions {
   language: string;
   terms: readonly string[];
 }
 
-/** Returns the timed words of at most 30 s of audio. `conformer` is for English only. */
+/** Returns the timed words of at most 30 s of audio. */
 export async function recognizeWords(
-  { whisper, conformer }: { whisper: WhisperModel; conformer?: ConformerModel },
+  { whisper, conformer }: WordRecognitionModels,
   audio: AnalyzedAudio,
   { language, terms }: WordRecognitionOptions,
 ): Promise<Recognition> {
   const samples = amplifySamples(audio.samples);
   const spectrogram = computeEmphasizedSpectrogram(samples);
   const levels = measureLevels(spectrogram);
-  const ctc = conformer && (await runConformer(conformer, computeConformerFeatures(spectrogram)));
+  const ctc = conformer && (await runConformer(conformer, spectrogram, audio.speechProbabilities));
 
   // Merging positions loses fine detail of the sound, which only the Conformer can supply again.
   const { tensors, positions } = await encodeAudio(

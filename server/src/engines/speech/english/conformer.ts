@@ -1,4 +1,5 @@
-import type { Tensor } from 'onnxruntime-node';
+import { ACTIVITY_STEP_SEC, countActivitySteps, findQuietestStep } from '../audio/chunk-bounds.ts';
+import { computeConformerFeatures } from '../audio/features.ts';
 import type { ConformerModel } from '../model-loading.ts';
 import { findMaximumIndex, splitRows } from '../vectors.ts';
 import { splitIntoGroups, type RecognizedWord } from '../words.ts';
@@ -6,6 +7,8 @@ import type { CtcVocabulary } from './ctc-vocabulary.ts';
 import { SpellingLattice, type StepRange } from './spelling-lattice.ts';
 
 export const CTC_STEP_SEC = 0.04;
+const SPECTROGRAM_COLUMNS_PER_STEP = 4;
+const MAX_UNDIVIDED_STEPS = countActivitySteps(15);
 
 const WORD_PATTERN = /^[a-z]+(?:'[a-z]+)*$/i;
 /** Other strings of one or two letters are fragments of a word that was cut off or misheard. */
@@ -66,11 +69,29 @@ export function createCtcHypothesis(
   };
 }
 
+/** Attention's cost is quadratic, so long audio is divided at a pause in its middle third. */
+function divideSpectrogram(
+  rows: Float32Array[],
+  speechProbabilities: Float32Array,
+): Float32Array[][] {
+  if (speechProbabilities.length <= MAX_UNDIVIDED_STEPS) return [rows];
+
+  const thirdStepCount = Math.floor(speechProbabilities.length / 3);
+  const pauseStep = findQuietestStep(speechProbabilities, thirdStepCount, 2 * thirdStepCount);
+  const ctcStep = Math.round((pauseStep * ACTIVITY_STEP_SEC) / CTC_STEP_SEC);
+  const column = ctcStep * SPECTROGRAM_COLUMNS_PER_STEP;
+  return [rows.map((row) => row.subarray(0, column)), rows.map((row) => row.subarray(column))];
+}
+
 export async function runConformer(
   { session, vocabulary }: ConformerModel,
-  features: Tensor,
+  spectrogram: Float32Array[],
+  speechProbabilities: Float32Array,
 ): Promise<CtcHypothesis> {
-  const { logProbabilities } = await session.run({ features });
-  const emissions = splitRows(logProbabilities.data as Float32Array, vocabulary.blankToken + 1);
+  const emissions: Float32Array[] = [];
+  for (const rows of divideSpectrogram(spectrogram, speechProbabilities)) {
+    const { logProbabilities } = await session.run({ features: computeConformerFeatures(rows) });
+    emissions.push(...splitRows(logProbabilities.data as Float32Array, vocabulary.blankToken + 1));
+  }
   return createCtcHypothesis(emissions, vocabulary);
 }

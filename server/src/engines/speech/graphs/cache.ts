@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import type { ModelPaths } from '../settings.ts';
 
 /** Increase this after any change to the graphs, so that cached ones are not reused. */
-const GRAPH_VERSION = 3;
+const GRAPH_VERSION = 5;
 
 /** Returns a directory whose name changes with `GRAPH_VERSION` and with the published files. */
 export function getGraphDirectory(cacheDirectory: string, paths: ModelPaths): string {

@@ -5,19 +5,9 @@ import { getModulePath, type PublishedModel } from './published-model.ts';
 import { addEmbeddingLookup, addEmbeddingTable, addOutputProjection } from './token-embedding.ts';
 import { WhisperBuilder } from './whisper-builder.ts';
 
-/** Returns scaled dot-product scores as `[heads, tokens, keys]`. */
-function addAttentionScores(graph: WhisperBuilder, queries: string, keys: string): string {
-  const scale = graph.addScalar(graph.metadata.decoderHeadSize ** -0.5);
-  return graph.addNode('MatMul', [
-    graph.addHeadSplit(graph.addNode('Mul', [queries, scale])),
-    keys,
-  ]);
-}
-
-/** Returns the weighted values with their heads concatenated, as `[tokens, width]`. */
-function addAttentionContext(graph: WhisperBuilder, weights: string, values: string): string {
-  const context = graph.addNode('MatMul', [weights, values]);
-  return graph.addReshape(graph.addTranspose(context, [1, 0, 2]), [0, -1]);
+function addScaledQueries(graph: WhisperBuilder, input: string, occurrenceIndex: number): string {
+  const queries = graph.addLinear(input, getModulePath('query', occurrenceIndex));
+  return graph.addNode('Mul', [queries, graph.addScalar(graph.metadata.decoderHeadSize ** -0.5)]);
 }
 
 /** `keys` and `values` are `[tokens, width]`, for the past tokens and then the new ones. */
@@ -27,23 +17,27 @@ function addSelfAttention(
   layerIndex: number,
   [keys, values]: string[],
 ): string {
-  const queries = graph.addLinear(input, getModulePath('query', 2 * layerIndex));
-  const scores = addAttentionScores(graph, queries, graph.addTransposedHeadSplit(keys));
+  const queries = graph.addHeadSplit(addScaledQueries(graph, input, 2 * layerIndex));
+  const scores = graph.addNode('MatMul', [queries, graph.addTransposedHeadSplit(keys)]);
   const weights = graph.addNode('Softmax', [graph.addNode('Add', [scores, 'attentionMask'])]);
-  const context = addAttentionContext(graph, weights, graph.addHeadSplit(values));
+  const heads = graph.addNode('MatMul', [weights, graph.addHeadSplit(values)]);
+  const context = graph.addReshape(graph.addTranspose(heads, [1, 0, 2]), [0, -1]);
   return graph.addLinear(context, getModulePath('out', 2 * layerIndex));
 }
 
+/** The large keys and values are left operands, because `MatMul` copies its right operand. */
 function addCrossAttention(graph: WhisperBuilder, input: string, layerIndex: number): string {
   const { decoderHeadCount: headCount, decoderHeadSize: headSize } = graph.metadata;
-  const keys = graph.addInput(`crossKeys${layerIndex}`, FLOAT, [headCount, headSize, 'audio']);
-  const values = graph.addInput(`crossValues${layerIndex}`, FLOAT, [headCount, 'audio', headSize]);
+  const keys = graph.addInput(`crossKeys${layerIndex}`, FLOAT, [headCount, 'audio', headSize]);
+  const values = graph.addInput(`crossValues${layerIndex}`, FLOAT, [headCount, headSize, 'audio']);
 
-  const queries = graph.addLinear(input, getModulePath('query', 2 * layerIndex + 1));
-  const scores = graph.addNode('Add', [addAttentionScores(graph, queries, keys), 'logWeights']);
-  const weights = graph.addNode('Softmax', [scores]);
+  const queries = graph.addTransposedHeadSplit(addScaledQueries(graph, input, 2 * layerIndex + 1));
+  const scores = graph.addTranspose(graph.addNode('MatMul', [keys, queries]), [0, 2, 1]);
+  const weights = graph.addNode('Softmax', [graph.addNode('Add', [scores, 'logWeights'])]);
   graph.addOutput(`crossAttention${layerIndex}`, weights);
-  const context = addAttentionContext(graph, weights, values);
+
+  const heads = graph.addNode('MatMul', [values, graph.addTranspose(weights, [0, 2, 1])]);
+  const context = graph.addTranspose(graph.addReshape(heads, [headCount * headSize, -1]), [1, 0]);
   return graph.addLinear(context, getModulePath('out', 2 * layerIndex + 1));
 }
 

@@ -3,6 +3,8 @@ import { FLOAT, INT32 } from './graph-builder.ts';
 import { getModulePath, type PublishedModel } from './published-model.ts';
 import { WhisperBuilder } from './whisper-builder.ts';
 
+const UNMERGED_LAYER_FRACTION = 1 / 3;
+
 function addConvolution(
   graph: WhisperBuilder,
   input: string,
@@ -91,14 +93,14 @@ export function buildEncoderGraph(source: PublishedModel, metadata: WhisperMetad
   const graph = new WhisperBuilder(source, metadata);
   const logWeights = graph.addInput('logWeights', FLOAT, ['audio']);
   const mergedLogWeights = graph.addInput('mergedLogWeights', FLOAT, ['merged']);
-  const middleIndex = Math.ceil(metadata.encoderLayerCount / 2);
+  const mergeIndex = Math.ceil(metadata.encoderLayerCount * UNMERGED_LAYER_FRACTION);
 
   let state = addAudioEmbedding(graph);
-  for (let layerIndex = 0; layerIndex < middleIndex; layerIndex++) {
+  for (let layerIndex = 0; layerIndex < mergeIndex; layerIndex++) {
     state = addEncoderLayer(graph, state, logWeights, layerIndex);
   }
   state = addPairMeans(graph, state);
-  for (let layerIndex = middleIndex; layerIndex < metadata.encoderLayerCount; layerIndex++) {
+  for (let layerIndex = mergeIndex; layerIndex < metadata.encoderLayerCount; layerIndex++) {
     state = addEncoderLayer(graph, state, mergedLogWeights, layerIndex);
   }
   const audio = graph.addLayerNorm(state, 'audioEncoder.ln_post');
@@ -106,8 +108,8 @@ export function buildEncoderGraph(source: PublishedModel, metadata: WhisperMetad
   for (let layerIndex = 0; layerIndex < metadata.decoderLayerCount; layerIndex++) {
     const keys = graph.addLinear(audio, getModulePath('key', layerIndex));
     const values = graph.addLinear(audio, getModulePath('value', layerIndex));
-    graph.addOutput(`crossKeys${layerIndex}`, graph.addTransposedHeadSplit(keys));
-    graph.addOutput(`crossValues${layerIndex}`, graph.addHeadSplit(values));
+    graph.addOutput(`crossKeys${layerIndex}`, graph.addHeadSplit(keys));
+    graph.addOutput(`crossValues${layerIndex}`, graph.addTransposedHeadSplit(values));
   }
   return graph.serializeModel();
 }

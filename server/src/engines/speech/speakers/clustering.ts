@@ -4,14 +4,14 @@ import type { VoiceObservation } from './voice-samples.ts';
 
 /** Similarity is relative to cohesion: about 1 for one person, and below 0.4 for two. */
 const MIN_SAME_SPEAKER_SIMILARITY = 0.55;
-const MIN_VARIATION_SIMILARITY = 0.4;
+const MIN_VARIATION_SIMILARITY = 0.45;
 /** Applies when the user states more speakers than the other thresholds find. */
 const STRICT_SAME_SPEAKER_SIMILARITY = 0.75;
 /** Assumed for a single phrase, which has no other to be compared with. */
 const TYPICAL_COHESION = 0.8;
 
 const MAX_VARIATION_SEC = 15;
-const MAX_VARIATION_FRACTION = 0.25;
+const MAX_VARIATION_FRACTION = 0.1;
 const MIN_SPEAKER_SEC = 1.5;
 /** Shorter phrases are assigned to a speaker, but are too noisy to define one. */
 const MIN_SEED_SEC = 1;

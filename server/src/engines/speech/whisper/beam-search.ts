@@ -2,10 +2,10 @@ import { calculateSum } from '../vectors.ts';
 import type { Candidate, TokenPredictor } from './decoder.ts';
 
 const BEAM_WIDTH = 2;
-/** A hypothesis that scores this much less than the best is dropped, so most steps have only one. */
+/** A hypothesis this far below the best score is dropped, so most steps have only one. */
 const BEAM_MARGIN = 2;
 /** The second hypothesis rarely lasts more than two steps. */
-const PROPOSAL_LENGTH_BY_RANK = [5, 1];
+const PROPOSAL_LENGTH_BY_RANK = [4, 1];
 
 export interface SearchStart {
   initialTokens: readonly number[];

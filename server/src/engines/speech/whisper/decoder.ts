@@ -59,6 +59,8 @@ export class TokenDecoder {
   private readonly rootNodes = new Map<number, TokenNode>();
   private readonly cacheEntryByNode = new Map<TokenNode, Float32Array>();
   private readonly candidatesByNode = new Map<TokenNode, Candidate[]>();
+  /** Reused, because allocating megabytes for each pass triggers garbage collection. */
+  private pastBuffer = new Float32Array(0);
 
   constructor(
     private readonly session: InferenceSession,
@@ -131,17 +133,24 @@ export class TokenDecoder {
     newNodes.forEach((node, index) => this.cacheEntryByNode.set(node, entries[index]));
   }
 
+  private gatherCacheEntries(nodes: readonly TokenNode[]): Tensor {
+    const entrySize = getCacheEntrySize(this.metadata);
+    const size = nodes.length * entrySize;
+    if (size > this.pastBuffer.length) this.pastBuffer = new Float32Array(2 * size);
+    const entries = nodes.map((node) => this.cacheEntryByNode.get(node) as Float32Array);
+    const data = concatenateVectors(entries, this.pastBuffer.subarray(0, size));
+    return new Tensor(data, [nodes.length, entrySize]);
+  }
+
   private runPass(
     pastNodes: TokenNode[],
     newNodes: TokenNode[],
     logitIndexes: number[],
     outputNames: string[],
   ): Promise<Tensors> {
-    const pastEntries = pastNodes.map((node) => this.cacheEntryByNode.get(node) as Float32Array);
-    const pastShape = [pastNodes.length, getCacheEntrySize(this.metadata)];
     const inputs = {
       ...this.audioTensors,
-      pastEntries: new Tensor(concatenateVectors(pastEntries), pastShape),
+      pastEntries: this.gatherCacheEntries(pastNodes),
       tokens: new Tensor(Int32Array.from(newNodes, ({ token }) => token)),
       positions: new Tensor(Int32Array.from(newNodes, ({ ancestors }) => ancestors.length)),
       logitIndexes: new Tensor(Int32Array.from(logitIndexes)),

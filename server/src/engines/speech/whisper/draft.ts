@@ -5,7 +5,7 @@ import type { WhisperTokenizer } from './tokenizer.ts';
 const MAX_MATCH_LENGTH = 6;
 const SENTENCE_END_PATTERN = /^$|[.?!]$/;
 
-/** Compares `keys` with the `draftKeys` that end at `endIndex`. A later key outweighs all earlier. */
+/** Compares `keys` with the `draftKeys` that end at `endIndex`. Later keys count for more. */
 function scoreMatch(
   keys: readonly string[],
   draftKeys: readonly string[],
