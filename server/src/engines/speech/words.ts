@@ -23,10 +23,6 @@ export function normalizeText(text: string): string {
   return text.toLowerCase().replace(/[^\p{L}\p{M}\p{N}]/gu, '');
 }
 
-export function joinLetters(words: readonly RecognizedWord[]): string {
-  return words.map(({ text }) => normalizeText(text)).join('');
-}
-
 export function splitPunctuation(text: string): { prefix: string; stem: string; suffix: string } {
   const [, prefix, stem, suffix] = WORD_PARTS_PATTERN.exec(text) as RegExpExecArray;
   return { prefix, stem, suffix };

@@ -33,16 +33,11 @@ function createTestSignal(): Float32Array {
   });
 }
 
-/** Optimising a graph takes longer than the few runs of a self-test. */
-function createUnoptimizedSession(modelPath: string): Promise<InferenceSession> {
-  return createSession(modelPath, { graphOptimizationLevel: 'disabled' });
-}
-
 async function runOnce(
   modelPath: string,
   inputs: InferenceSession.FeedsType,
 ): Promise<InferenceSession.ReturnType> {
-  const session = await createUnoptimizedSession(modelPath);
+  const session = await createSession(modelPath);
   try {
     return await session.run(inputs);
   } finally {
@@ -66,7 +61,7 @@ async function runPublishedWhisper(
     width,
   ]);
   const encoderOutputs = await runOnce(files.whisperEncoder, { mel });
-  const decoder = await createUnoptimizedSession(files.whisperDecoder);
+  const decoder = await createSession(files.whisperDecoder);
 
   let outputs: InferenceSession.ReturnType = {
     out_n_layer_self_k_cache: emptyCache,
@@ -147,7 +142,7 @@ async function verifyVoiceActivity(files: ModelFiles): Promise<void> {
   const windows = createActivityWindows(createTestSignal());
   const actual = await runOnce(getGraphPaths(files.graphDirectory).voiceActivity, { windows });
 
-  const session = await createUnoptimizedSession(files.voiceActivity);
+  const session = await createSession(files.voiceActivity);
   const expectedProbabilities: number[] = [];
   let state: Tensor = new Tensor(new Float32Array(2 * ACTIVITY_STATE_SIZE), [
     2,
