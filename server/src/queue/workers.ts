@@ -13,6 +13,11 @@ const POLLING_INTERVAL_SEC = 10;
 const DATABASE_RETRY_DELAY_MS = 2000;
 const STOP_TIMEOUT_MS = 5000;
 
+/** A job aborts itself when a user cancels its work. The queue's own signal means a timeout. */
+function isCancellation(error: unknown, { signal }: Attempt): boolean {
+  return error instanceof Error && error.name === 'AbortError' && !signal.aborted;
+}
+
 /** Runs jobs in this process. A shutdown or a lost database connection is not a job's failure. */
 export class JobWorkers {
   private readonly queueNames: string[] = [];
@@ -60,8 +65,10 @@ export class JobWorkers {
     try {
       await this.retryWhileDatabaseUnavailable(attempt, handleJob);
     } catch (error) {
-      const context = { err: error, queueName: attempt.name, jobId: attempt.id };
-      this.dependencies.logger.error(context, 'Job attempt failed');
+      const { logger } = this.dependencies;
+      const context = { queueName: attempt.name, jobId: attempt.id };
+      if (isCancellation(error, attempt)) logger.info(context, 'Job attempt cancelled');
+      else logger.error({ ...context, err: error }, 'Job attempt failed');
       throw error;
     } finally {
       this.runningAttempts.delete(attempt);

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, describe, expect, it, vi } from 'vitest';
 import { DEFAULT_FRAME_RATE } from '../../../core/frames.ts';
 import { estimateRemainingSec } from '../../src/transcriptions/recognition.ts';
@@ -9,6 +10,7 @@ import {
   payOrder,
   submitMedia,
   waitForTranscription,
+  waitUntil,
 } from '../support/test-client.ts';
 import { getTestMediaPath } from '../support/test-media.ts';
 import { startTestServer } from '../support/test-server.ts';
@@ -48,6 +50,19 @@ describe('a transcription', () => {
     expect(recognize.mock.lastCall?.[0].checkpoints).toEqual([
       { index: 0, data: { text: 'first chunk' } },
     ]);
+  });
+
+  it('is logged as cancelled when its project is deleted', async () => {
+    const user = await createUser(server);
+    const logInfo = vi.spyOn(server.dependencies.logger, 'info');
+    recognize.mockClear().mockImplementationOnce(({ signal }) => sleep(60_000, [], { signal }));
+    const projectId = await submitMedia(user, await getTestMediaPath());
+    await waitUntil(() => recognize.mock.lastCall, Boolean);
+
+    await user.api.delete(`/projects/${projectId}`).expect(204);
+
+    const logArguments = await waitUntil(() => logInfo.mock.lastCall, Boolean);
+    expect(logArguments).toContain('Job attempt cancelled');
   });
 
   it('reuses the stored measurement after a failed attempt', async () => {
