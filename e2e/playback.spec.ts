@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { expect, test } from './support/fixtures.ts';
+import { correctFirstWord } from '../tests/support/serverEdits.ts';
+import { expect, openProject, test } from './support/fixtures.ts';
 import { addSelect, getButton, getParagraphs, getWord } from './support/transcriptActions.ts';
 
 function getVideoFrame(page: Page) {
@@ -80,4 +81,26 @@ test('the transcript stops following when the user scrolls, and returns on reque
   await getButton(page, 'Back to the playhead').click();
 
   await expect(page.getByTestId('spoken-word')).toBeInViewport();
+});
+
+test('a new device shows an edited first paragraph, which it downloads last', async ({
+  server,
+  openApp,
+}) => {
+  const owner = await server.createUser();
+  const projectId = await server.createReadyProject(owner, { wordCount: 1000 });
+  await correctFirstWord(owner, projectId, 'en', 'Hark');
+  const page = await openApp(owner);
+  await page.route(
+    /changes\?since=[1-9]/,
+    async (route) => {
+      await getParagraphs(page).first().click({ trial: true });
+      await route.continue();
+    },
+    { times: 1 },
+  );
+
+  await openProject(page);
+
+  await expect(getWord(page, 'Hark')).toBeInViewport();
 });

@@ -23,18 +23,27 @@ interface WordLocation {
 export class PlayheadScroller {
   private scrollOffset = 0;
   private isScrolling = false;
+  private firstRowId: string | undefined;
 
   constructor(
     private readonly list: SegmentListRef,
     private readonly playback: Playback,
-  ) {}
+  ) {
+    this.firstRowId = this.getFirstRowId();
+  }
 
   /** Records a scroll event. Returns true if the user has scrolled the spoken word out of view. */
   trackScroll(scrollOffset: number): boolean {
     const location = this.locateSpokenWord();
     const wasVisible = location !== null && this.isVisible(location, 0);
     this.scrollOffset = scrollOffset;
-    return wasVisible && !this.isScrolling && !this.isVisible(location, 0);
+    const hasLeftView = wasVisible && !this.isScrolling && !this.isVisible(location, 0);
+
+    // FlashList scrolls past a new first row, such as an edited one from a later page of changes.
+    const isOffsetCorrection = this.getFirstRowId() !== this.firstRowId;
+    this.firstRowId = this.getFirstRowId();
+    if (hasLeftView && isOffsetCorrection) void this.revealSpokenWord();
+    return hasLeftView && !isOffsetCorrection;
   }
 
   async revealSpokenWord(): Promise<void> {
@@ -49,6 +58,10 @@ export class PlayheadScroller {
     this.isScrolling = false;
     const hasMoved = this.playback.getFrame() !== frame || this.list.props.data !== data;
     if (hasMoved) await this.revealSpokenWord();
+  }
+
+  private getFirstRowId(): string | undefined {
+    return this.list.props.data?.at(0)?.id;
   }
 
   /** Spans have no layout, so the word's position is interpolated from its index. */
