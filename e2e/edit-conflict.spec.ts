@@ -24,8 +24,8 @@ const test = baseTest.extend<{ conflict: Conflict }>({
       await openProject(page);
       await page.context().setOffline(true);
     }
-    await correctWord(earlierPage, 'stop?', 'rest?');
-    await correctWord(laterPage, 'stop?', 'end?');
+    await correctWord(earlierPage, 'stop?', 'rest');
+    await correctWord(laterPage, 'stop?', 'end');
     await provide({
       earlierPage,
       laterPage,

@@ -39,7 +39,7 @@ test('includes an edit that has not reached the server yet', async ({ openNewPro
     await page.unroute('**/exports');
     await route.continue();
   });
-  await correctWord(page, 'machine.', 'engine.');
+  await correctWord(page, 'machine.', 'engine');
   await openExportScreen(page);
 
   const { content } = await exportFile(page, { destination: 'SRT' });

@@ -8,7 +8,7 @@ test('a word edited offline reaches the server when the device is online again',
 }) => {
   const { page, owner, projectId } = await openNewProject();
   await page.context().setOffline(true);
-  await correctWord(page, 'stop?', 'rest?');
+  await correctWord(page, 'stop?', 'rest');
   await expect(page.getByLabel('1 edit not synced yet').last()).toBeVisible();
   expect(await fetchParagraphTexts(owner, projectId)).not.toContain(CORRECTED_PARAGRAPH);
 
@@ -25,7 +25,7 @@ test('an unsynced edit survives a restart while the server is unreachable', asyn
 }) => {
   const { page, owner, projectId } = await openNewProject();
   await page.route(`${server.url}/**`, (route) => route.abort());
-  await correctWord(page, 'stop?', 'rest?');
+  await correctWord(page, 'stop?', 'rest');
 
   await page.reload();
   await openProject(page);

@@ -42,7 +42,7 @@ test('a clip is transcribed in the panel, edited on the phone and returned to Pr
   await addBookmark(phone, 'running', 'Good take');
   await addNote(phone, 'stop?', 'Check the sound');
   await addSelect(phone, { firstWord: 'Only', lastWord: 'winter,', label: 'Ending' });
-  await correctWord(phone, 'machine.', 'engine.');
+  await correctWord(phone, 'machine.', 'engine');
   await expect(panel.getByRole('paragraph').first()).toContainText('of the engine.');
 
   await sendToPremiere(panel, 'Markers');

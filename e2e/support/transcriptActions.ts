@@ -23,6 +23,7 @@ export async function longPressWord(page: Page, word: string): Promise<void> {
   await page.mouse.up();
 }
 
+/** The punctuation around `word` stays, so `replacement` has none. */
 export async function correctWord(page: Page, word: string, replacement: string): Promise<void> {
   const editor = page.getByLabel('Paragraph text');
   await longPressWord(page, word);

@@ -21,6 +21,18 @@ it('selects the long-pressed word in the editor', async () => {
   expect(screen.getByDisplayValue(SECOND_PARAGRAPH)).toHaveProp('selection', { start: 8, end: 12 });
 });
 
+it("leaves the long-pressed word's punctuation out of the selection", async () => {
+  await renderProject();
+
+  longPressWord('stop?');
+  await pressButton('Edit');
+
+  expect(screen.getByDisplayValue(SECOND_PARAGRAPH)).toHaveProp('selection', {
+    start: 13,
+    end: 17,
+  });
+});
+
 it('saves a corrected word with the frames of the word that it replaces', async () => {
   const { owner, projectId } = await renderProject();
   await typeParagraph('stop?', CORRECTED_PARAGRAPH);

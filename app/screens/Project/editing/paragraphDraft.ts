@@ -9,14 +9,18 @@ import type { ParagraphDraft, ScreenStore, WordReference } from '../screenScope.
 
 export const paragraphTextSchema = createRequiredTextSchema(MAX_PARAGRAPH_LENGTH);
 
-/** The word starts out selected, so that typing replaces it. */
+const WORD_WITHOUT_SURROUNDING_PUNCTUATION = /\P{P}(?:.*\P{P})?/u;
+
+/** The word starts out selected, so that typing replaces it and keeps its punctuation. */
 export function createParagraphDraft({ segment, wordIndex }: WordReference): ParagraphDraft {
   const { words, language } = segment;
-  const end = joinWords(words.slice(0, wordIndex + 1), language).length;
+  const wordText = words[wordIndex].text;
+  const selectedText = WORD_WITHOUT_SURROUNDING_PUNCTUATION.exec(wordText)?.[0] ?? wordText;
+  const start = joinWords(words.slice(0, wordIndex + 1), language).lastIndexOf(selectedText);
   return {
     baseRow: segment,
     text: joinWords(words, language),
-    initialSelection: { start: end - words[wordIndex].text.length, end },
+    initialSelection: { start, end: start + selectedText.length },
     isSaving: false,
   };
 }
