@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { hasErrorCode } from '../services/api/ApiError.ts';
 import type { Project } from '../services/api/schema.ts';
 import type { LocalProject } from '../services/sync/SyncManager.ts';
 import { useAccountScope } from './useScopes.ts';
@@ -9,6 +10,8 @@ interface ProjectLoader {
   localProject: LocalProject;
   project: Project | undefined;
   error: unknown;
+  /** True if the project was deleted or the user's access was revoked. */
+  isRemoved: boolean;
   retryLoading(): void;
 }
 
@@ -25,6 +28,7 @@ export function useProjectLoader(projectId: string): ProjectLoader {
     localProject,
     project: useStore(store, (state) => state.content?.project),
     error: retry.isPending ? null : error,
+    isRemoved: hasErrorCode(error, 'project_not_found'),
     retryLoading: () => retry.mutate(),
   };
 }

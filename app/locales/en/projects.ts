@@ -26,6 +26,8 @@ export const projects = {
   serverUnreachable: 'The server can’t be reached. Showing the projects saved on this phone.',
   offlineTitle: 'Nothing to show offline',
   offlineMessage: 'Projects that you open are saved on this phone. Go online to see the rest.',
+  unavailableTitle: 'No longer available',
+  backToList: 'Back to Projects',
 
   status: {
     draft: 'Draft',

@@ -34,6 +34,15 @@ it('disables Translate and Export while offline', async () => {
   expect(screen.getByRole('button', { name: 'Export' })).toBeDisabled();
 });
 
+it('leads back to Projects when the open project is deleted on another device', async () => {
+  const { owner, projectId } = await renderProject();
+  await owner.api.delete('/projects/{projectId}', { params: { projectId } });
+
+  await pressButton('Back to Projects');
+
+  expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
+});
+
 it('adds a new start timecode to every timecode', async () => {
   await renderProject();
   await chooseMenuItem('Project options', 'Start timecode');
