@@ -6,6 +6,7 @@ export const history = {
   currentText: 'Current text',
   rejected: 'Not applied',
   automatic: 'Cuefinch’s original',
+  automaticCue: 'Made automatically',
   savedBy: '{{authorName}} · {{time}}',
   formerMember: 'A former member',
   kindInLanguage: '{{kind}} · {{language}}',

@@ -26,8 +26,10 @@ function formatKind({ collection, language }: HistoryEntry): string {
     : kind;
 }
 
-function formatAuthorship({ authorName, savedAt }: HistoryEntry): string {
-  if (savedAt === null) return t('history.automatic');
+/** An automatic cue follows users' corrections, so its text may not be the original. */
+function formatAuthorship({ collection, authorName, savedAt }: HistoryEntry): string {
+  if (savedAt === null)
+    return t(collection === 'cues' ? 'history.automaticCue' : 'history.automatic');
   return t('history.savedBy', {
     authorName: authorName ?? t('history.formerMember'),
     time: formatRelativeTime(savedAt),

@@ -6,6 +6,7 @@ import {
   THIRD_PARAGRAPH,
 } from '../../support/sampleTexts.ts';
 import { fetchParagraphTexts } from '../../support/serverContent.ts';
+import { saveOverlongCue } from '../../support/serverEdits.ts';
 import { chooseMenuItem, pressButton } from '../../support/userActions.ts';
 import {
   addNote,
@@ -59,6 +60,15 @@ it('restores a deleted paragraph from the project’s history', async () => {
   await waitFor(async () =>
     expect(await fetchParagraphTexts(owner, projectId)).toEqual(ORIGINAL_PARAGRAPHS),
   );
+});
+
+it('labels the generated text of an edited subtitle as made automatically', async () => {
+  const { owner, projectId } = await renderProject();
+  await saveOverlongCue(owner, projectId);
+
+  await chooseMenuItem('Project options', 'History');
+
+  expect(await screen.findByText('Made automatically')).toBeOnTheScreen();
 });
 
 it('restores the replaced text of a note', async () => {
