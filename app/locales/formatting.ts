@@ -27,6 +27,11 @@ export function formatFileSize(sizeBytes: number): string {
   return t('common.kilobytes', { size: Math.ceil(sizeBytes / 1e3) });
 }
 
+/** Adds a zero-width space after each underscore, so that a file's name wraps between its words. */
+export function addLineBreakOpportunities(name: string): string {
+  return name.replaceAll('_', '_\u200B');
+}
+
 export function formatRelativeTime(timestamp: string): string {
   if (Date.now() - Date.parse(timestamp) < MINUTE_MS) return t('common.justNow');
   return formatDistanceToNowStrict(timestamp, { addSuffix: true });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout.ts';
+import { addLineBreakOpportunities } from '../../locales/formatting.ts';
 import { AppText } from '../AppText.tsx';
 import { Card } from '../Card.tsx';
 import { MediaTile, type MediaTileProps } from './MediaTile.tsx';
@@ -20,7 +21,7 @@ export function FileCard({ name, details, trailing, ...tileProps }: FileCardProp
       <MediaTile size={TILE_SIZE} {...tileProps} />
       <View style={styles.text}>
         <AppText variant="bodyStrong" numberOfLines={2}>
-          {name}
+          {addLineBreakOpportunities(name)}
         </AppText>
         <AppText variant="caption" color="secondaryText">
           {details.filter(Boolean).join(' · ')}

@@ -17,7 +17,7 @@ import { SPACING } from '../../constants/layout.ts';
 import { useIsOnline } from '../../hooks/useConnectivity.ts';
 import { useProjectPolling } from '../../hooks/useProjectPolling.ts';
 import { useIsMediaMissing, useUploadStatus } from '../../hooks/useUploadStatus.ts';
-import { formatRelativeTime } from '../../locales/formatting.ts';
+import { addLineBreakOpportunities, formatRelativeTime } from '../../locales/formatting.ts';
 import type { Project } from '../../services/api/schema.ts';
 import { describeStatus, TONE_BY_STATUS } from './projectStatus.ts';
 
@@ -57,7 +57,7 @@ export function ProjectCard({ project, onPress, onRename, onDelete }: ProjectCar
         <View style={styles.text}>
           <View>
             <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
-              {title}
+              {addLineBreakOpportunities(title)}
             </AppText>
             <AppText variant="caption" color="secondaryText">
               {summary}

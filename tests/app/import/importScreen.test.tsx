@@ -22,6 +22,14 @@ describe('choosing files', () => {
     expect(await screen.findByText('0:20 · 812 MB')).toBeOnTheScreen();
   });
 
+  it("lets a file's name wrap after its underscores", async () => {
+    const { device } = await openImport();
+
+    await chooseFiles(device, [await createAudioFile({ name: 'A001_C002.m4a' })]);
+
+    expect(await screen.findByText('A001_\u200BC002.m4a')).toBeOnTheScreen();
+  });
+
   it.each([
     ['without a readable duration', { metadata: undefined }, /can’t read this file’s length/],
     [
