@@ -9,6 +9,7 @@ import { Touchable } from './Touchable.tsx';
 
 const LABEL_STYLES = {
   primary: { variant: 'heading', color: 'onAccent' },
+  disabledPrimary: { variant: 'heading', color: 'secondaryText' },
   secondary: { variant: 'heading', color: 'accentText' },
   text: { variant: 'bodyStrong', color: 'accentText' },
   quiet: { variant: 'label', color: 'accentText' },
@@ -18,7 +19,7 @@ const LABEL_STYLES = {
 export interface ButtonProps {
   label: string;
   onPress: () => void;
-  variant?: keyof typeof LABEL_STYLES;
+  variant?: Exclude<keyof typeof LABEL_STYLES, 'disabledPrimary'>;
   icon?: LucideIcon;
   isLoading?: boolean;
   isDisabled?: boolean;
@@ -34,7 +35,8 @@ export function Button({
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const styles = useStyles();
-  const contentColor = colors[LABEL_STYLES[variant].color];
+  const appearance = variant === 'primary' && isDisabled ? 'disabledPrimary' : variant;
+  const contentColor = colors[LABEL_STYLES[appearance].color];
   return (
     <Touchable
       label={label}
@@ -43,9 +45,9 @@ export function Button({
       onPress={() => {
         if (!isLoading) onPress();
       }}
-      style={[styles.button, styles[variant]]}
+      style={[styles.button, styles[appearance]]}
     >
-      {variant === 'primary' && (
+      {appearance === 'primary' && (
         <LinearGradient
           colors={colors.accentGradient}
           start={[0, 0]}
@@ -56,7 +58,7 @@ export function Button({
       <View style={styles.content}>
         {isLoading && <ActivityIndicator color={contentColor} />}
         {Icon && !isLoading && <Icon size={ICON_SIZE} color={contentColor} />}
-        <AppText {...LABEL_STYLES[variant]} isCentered style={styles.label}>
+        <AppText {...LABEL_STYLES[appearance]} isCentered style={styles.label}>
           {label}
         </AppText>
       </View>
@@ -70,6 +72,13 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: CONTROL_HEIGHT,
     paddingHorizontal: SPACING.xl,
     boxShadow: `0 4px 10px ${colors.accentShadow}`,
+  },
+  // Not dimmed, because its label can be an instruction, such as "Choose a language".
+  disabledPrimary: {
+    minHeight: CONTROL_HEIGHT,
+    paddingHorizontal: SPACING.xl,
+    backgroundColor: colors.border,
+    opacity: 1,
   },
   secondary: {
     minHeight: CONTROL_HEIGHT,

@@ -9,6 +9,8 @@ interface ChipGroupProps<Value> {
   options: readonly { value: Value; label: string }[];
   selectedValue: Value;
   onSelect: (value: Value) => void;
+  /** Extends the scrolling area over the screen's horizontal padding. */
+  isFullBleed?: boolean;
 }
 
 /** A horizontally scrolling choice of one option. */
@@ -16,6 +18,7 @@ export function ChipGroup<Value>({
   options,
   selectedValue,
   onSelect,
+  isFullBleed,
 }: ChipGroupProps<Value>): ReactNode {
   const styles = useStyles();
   return (
@@ -24,8 +27,8 @@ export function ChipGroup<Value>({
       role="radiogroup"
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.group}
-      contentContainerStyle={styles.row}
+      style={[styles.group, isFullBleed && styles.fullBleedGroup]}
+      contentContainerStyle={[styles.row, isFullBleed && styles.fullBleedRow]}
     >
       {options.map(({ value, label }) => {
         const isSelected = value === selectedValue;
@@ -52,7 +55,9 @@ export function ChipGroup<Value>({
 
 const useStyles = createThemedStyles((colors) => ({
   group: { flexGrow: 0, flexShrink: 0 },
+  fullBleedGroup: { marginHorizontal: -SPACING.lg },
   row: { gap: SPACING.sm },
+  fullBleedRow: { paddingHorizontal: SPACING.lg },
   target: { justifyContent: 'center' },
   chip: {
     paddingHorizontal: SPACING.md,

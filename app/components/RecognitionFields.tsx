@@ -23,6 +23,7 @@ export function RecognitionFields(): ReactNode {
       <View>
         <AppText variant="label">{t('mediaImport.speakerCount')}</AppText>
         <ChipGroup
+          isFullBleed
           options={[
             { value: null, label: t('mediaImport.detectSpeakers') },
             ...SPEAKER_COUNT_OPTIONS,

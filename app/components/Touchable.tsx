@@ -23,9 +23,9 @@ export function Touchable({ label, style, ...props }: TouchableProps): ReactNode
       {...props}
       style={({ pressed }) => [
         styles.target,
-        style,
         pressed && styles.pressed,
         props.disabled && styles.disabled,
+        style,
       ]}
     />
   );

@@ -24,7 +24,7 @@ export function TranslationProgress({ translation }: { translation: Translation 
       </AppText>
       <ProgressBar
         label={label}
-        fraction={translation.progress > 0 ? translation.progress : null}
+        fraction={translation.status === 'queued' ? null : translation.progress}
       />
     </>
   );

@@ -18,7 +18,7 @@ import { Touchable } from '../Touchable.tsx';
 
 const SPEEDS = [1, 1.25, 1.5, 2, 0.5, 0.75];
 /** Above this, the timecode does not fit beside the buttons on a screen 360 points wide. */
-const MAX_TIMECODE_FONT_SCALE = 1.05;
+const MAX_TIMECODE_FONT_SCALE = 1.1;
 
 function CurrentTimecode({ playback }: { playback: Playback }): ReactNode {
   const timecode = formatTimecode(useCurrentFrame(playback), useProject().timebase);

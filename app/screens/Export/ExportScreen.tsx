@@ -12,7 +12,7 @@ import type { MainScreenProps } from '../../navigation/routeParams.ts';
 import { DestinationList } from './DestinationList.tsx';
 import { ExportActions } from './ExportActions.tsx';
 import { LanguagePicker } from './LanguagePicker.tsx';
-import { RunningExportCard } from './RunningExportCard.tsx';
+import { RunningExport } from './RunningExport.tsx';
 import { useExportSettings } from './useExportSettings.ts';
 import { VideoExportCard } from './VideoExportCard.tsx';
 
@@ -31,7 +31,7 @@ function ExportForm({ initialLanguage }: { initialLanguage: string }): ReactNode
     scrollViewRef.current?.scrollTo({ y: Math.max(0, offsetY - EXPANDED_CARD_TOP) });
 
   const footer = progress ? (
-    <RunningExportCard progress={progress} onCancel={cancelExport} />
+    <RunningExport progress={progress} onCancel={cancelExport} />
   ) : (
     <>
       <ErrorNotice error={error} />

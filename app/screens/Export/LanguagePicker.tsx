@@ -11,6 +11,7 @@ export function LanguagePicker({ settings }: { settings: ExportSettings }): Reac
   return (
     <View>
       <ChipGroup
+        isFullBleed
         options={settings.languages.map((value) => ({ value, label: getLanguageName(value) }))}
         selectedValue={settings.language}
         onSelect={(language) => settings.updateChoice({ language })}

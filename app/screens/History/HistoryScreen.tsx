@@ -32,6 +32,7 @@ function ProjectHistory(): ReactNode {
         filter={createFilter(filterName)}
         header={
           <ChipGroup
+            isFullBleed
             options={FILTER_NAMES.map((value) => ({ value, label: t(`history.filters.${value}`) }))}
             selectedValue={filterName}
             onSelect={setFilterName}

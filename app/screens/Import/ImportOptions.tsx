@@ -54,6 +54,7 @@ export function ImportOptions({
         <View>
           <AppText variant="label">{t('mediaImport.audioFrameRate')}</AppText>
           <ChipGroup
+            isFullBleed
             options={FRAME_RATE_OPTIONS}
             selectedValue={frameRate.value}
             onSelect={frameRate.onChange}

@@ -29,6 +29,9 @@ export function NoProjects(): ReactNode {
         message={t('projects.emptyMessage')}
         action={{ label: t('mediaImport.title'), onPress: () => navigation.navigate('Import') }}
       />
+      <View style={styles.joinButton}>
+        <JoinProjectButton />
+      </View>
       <Card style={styles.steps}>
         {NEXT_STEPS.map(({ name, icon }) => (
           <View key={name} accessible style={styles.step}>
@@ -42,12 +45,12 @@ export function NoProjects(): ReactNode {
           </View>
         ))}
       </Card>
-      <JoinProjectButton />
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  joinButton: { marginTop: -SPACING.lg, marginBottom: SPACING.md },
   steps: { gap: SPACING.lg },
   step: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   stepText: { flex: 1 },

@@ -45,6 +45,7 @@ export function ProjectsScreen(): ReactNode {
             </View>
             <View style={styles.filters}>
               <ChipGroup
+                isFullBleed
                 options={STATUS_FILTERS.map((option) => ({
                   value: option.statuses,
                   label: t(option.labelKey),
@@ -65,5 +66,5 @@ export function ProjectsScreen(): ReactNode {
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   search: { marginTop: SPACING.sm },
-  filters: { marginVertical: SPACING.xs, marginRight: -SPACING.lg },
+  filters: { marginVertical: SPACING.xs },
 });

@@ -4,24 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.tsx';
 import { Button } from '../../components/Button.tsx';
-import { Card } from '../../components/Card.tsx';
-import { SPACING } from '../../constants/layout.ts';
+import { CONTROL_HEIGHT, SPACING } from '../../constants/layout.ts';
 import type { ExportProgress } from '../../hooks/useFileExport.ts';
 import { ExportProgressBar } from './ExportProgressBar.tsx';
 
-interface RunningExportCardProps {
+interface RunningExportProps {
   progress: ExportProgress;
   onCancel: () => void;
 }
 
-export function RunningExportCard({ progress, onCancel }: RunningExportCardProps): ReactNode {
+export function RunningExport({ progress, onCancel }: RunningExportProps): ReactNode {
   const { t } = useTranslation();
   // Locking the screen suspends the app, which would interrupt a long download.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const isRenderingVideo =
     progress.stage === 'rendering' && progress.job.format === 'burned-in-mp4';
   return (
-    <Card style={styles.card}>
+    <View style={styles.row}>
       <View style={styles.progress}>
         <ExportProgressBar progress={progress} />
         {isRenderingVideo && (
@@ -31,11 +30,11 @@ export function RunningExportCard({ progress, onCancel }: RunningExportCardProps
         )}
       </View>
       <Button variant="text" label={t('common.cancel')} onPress={onCancel} />
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingEnd: SPACING.xs },
+  row: { minHeight: CONTROL_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   progress: { flex: 1, gap: SPACING.sm },
 });
