@@ -8,6 +8,7 @@ import { formatTimecode } from '../../../../core/timecode.ts';
 import { listSpeakers } from '../../../../core/transcript/speakers.ts';
 import { AppText } from '../../../components/AppText.tsx';
 import { playImpactHaptic } from '../../../components/haptics.ts';
+import { MAX_RECYCLED_CELL_COUNT } from '../../../constants/lists.ts';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/layout.ts';
 import { useCanPerform, useProject } from '../../../hooks/useOpenProject.ts';
 import { includeBaseRow } from '../editing/paragraphDraft.ts';
@@ -105,6 +106,7 @@ export function TranscriptList({
           ref={listRef}
           testID="transcript-list"
           data={rows}
+          maxItemsInRecyclePool={MAX_RECYCLED_CELL_COUNT}
           keyExtractor={({ id }) => id}
           renderItem={({ item: segment, index }) => (
             <Paragraph

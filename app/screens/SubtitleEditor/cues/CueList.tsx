@@ -3,6 +3,7 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from '
 import { StyleSheet, View } from 'react-native';
 import type { Cue } from '../../../../core/model.ts';
 import type { SyncedRow } from '../../../../core/sync/collections.ts';
+import { MAX_RECYCLED_CELL_COUNT } from '../../../constants/lists.ts';
 import { SPACING } from '../../../constants/layout.ts';
 import { useEditorScope } from '../editing/editorScope.ts';
 import { findCueIndexesInRange } from '../editing/track.ts';
@@ -64,6 +65,7 @@ export function CueList(): ReactNode {
         data={cues}
         // Without this, FlashList keeps a cell's old index after an insertion or a deletion.
         extraData={cues}
+        maxItemsInRecyclePool={MAX_RECYCLED_CELL_COUNT}
         keyExtractor={getCueKey}
         renderItem={renderCell}
         keyboardShouldPersistTaps="handled"
